@@ -1,0 +1,3 @@
+export interface FileSharer {
+  shareText(file: { name: string; mimeType: string; text: string }): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface LocationTracker {
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface Notifier {
+  requestPermission(): Promise<boolean>;
+}
