@@ -1,20 +1,60 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const { compilerOptions } = require('./tsconfig.json');
 
-const moduleNameMapper = Object.fromEntries(
-  Object.entries(compilerOptions.paths).map(([alias, [directory]]) => [
-    `^${alias.replace('*', '(.*)')}$`,
-    `<rootDir>/${directory.replace('*', '$1')}`,
-  ]),
-);
+// Without it, Google's libraries look for a metadata server on the network.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+const ES_MODULE_PACKAGES = 'd3-|internmap|jose|firebase/|@firebase/|@shopify/flash-list';
+
+const commonOptions = {
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(compilerOptions.paths).map(([alias, [directory]]) => [
+      `^${alias.replace('*', '(.*)')}$`,
+      `<rootDir>/${directory.replace('*', '$1')}`,
+    ]),
+  ),
+  modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
+};
+
+const nodeOptions = {
+  ...commonOptions,
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+};
+
+function createAppProject(displayName, platform, testMatch) {
+  return {
+    ...commonOptions,
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transformIgnorePatterns: [
+      transformIgnorePatterns[0].replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+      ...transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: ['<rootDir>/tests/support/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsoleOutput.ts'],
+  };
+}
+
+const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/*.test.tsx'];
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
+    createAppProject('unit', 'ios', [
+      '<rootDir>/{components,constants,context,contracts,dev,hooks,lib,modules,plugins,stores}/**/*.test.{ts,tsx}',
+      '!**/dev/functions/**',
+    ]),
+    createAppProject('ios', 'ios', ACCEPTANCE_TESTS),
+    createAppProject('android', 'android', ACCEPTANCE_TESTS),
     {
-      displayName: 'unit',
-      preset: 'jest-expo/ios',
-      moduleNameMapper,
-      testMatch: ['<rootDir>/{lib,stores,constants,contracts,dev,plugins}/**/*.test.ts'],
+      ...nodeOptions,
+      displayName: 'functions',
+      testMatch: ['<rootDir>/{functions,dev/functions,eval}/**/*.test.ts'],
     },
+    { ...nodeOptions, displayName: 'emulator', testMatch: ['<rootDir>/tests/emulator/*.test.ts'] },
   ],
 };
