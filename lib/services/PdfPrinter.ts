@@ -1,4 +1,10 @@
+export interface PdfDocument {
+  /** Ends in `.pdf`. Build it with `createFileName`. */
+  name: string;
+  html: string;
+}
+
 export interface PdfPrinter {
   /** Renders `html` as a PDF and opens the share sheet. */
-  sharePdf(document: { name: string; html: string }): Promise<void>;
+  sharePdf(document: PdfDocument): Promise<void>;
 }
