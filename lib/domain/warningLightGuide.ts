@@ -1,0 +1,53 @@
+import { BODY_LIGHTS } from '@constants/warningLights/bodyLights';
+import { CHASSIS_LIGHTS } from '@constants/warningLights/chassisLights';
+import { DIESEL_LIGHTS } from '@constants/warningLights/dieselLights';
+import { ELECTRIC_LIGHTS } from '@constants/warningLights/electricLights';
+import { ENGINE_LIGHTS } from '@constants/warningLights/engineLights';
+import type { LampColor, WarningLight } from '@constants/warningLights/warningLight';
+import type { Powertrain } from '@contracts/common';
+
+const LIGHT_DEFINITIONS = [
+  ...ENGINE_LIGHTS,
+  ...CHASSIS_LIGHTS,
+  ...ELECTRIC_LIGHTS,
+  ...DIESEL_LIGHTS,
+  ...BODY_LIGHTS,
+];
+
+export type WarningLightId = (typeof LIGHT_DEFINITIONS)[number]['id'];
+export type GuideEntry = WarningLight & { id: WarningLightId };
+
+const GUIDE_ENTRIES: readonly GuideEntry[] = LIGHT_DEFINITIONS;
+
+const COLOR_KEYWORDS: Record<LampColor, string> = { red: 'red', amber: 'amber yellow orange' };
+
+/** Every light matches these, so they never narrow a query such as "the oil light is on". */
+const GENERIC_KEYWORDS =
+  'a an and the my is in on of with like looks light lamp symbol icon sign warning dashboard ' +
+  'steady flashing blinking';
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
+}
+
+function matchesTerms(
+  { name, shape, keywords, color }: GuideEntry,
+  terms: readonly string[],
+): boolean {
+  const words = splitWords(
+    [name, shape, keywords, COLOR_KEYWORDS[color], GENERIC_KEYWORDS].join(' '),
+  );
+  return terms.every((term) => words.some((word) => word.startsWith(term) || `${word}s` === term));
+}
+
+export function findWarningLight(id: string): GuideEntry | undefined {
+  return GUIDE_ENTRIES.find((entry) => entry.id === id);
+}
+
+/** Returns the lights of `powertrain` that match every word of `query`; all for a blank query. */
+export function searchWarningLights(powertrain: Powertrain, query: string): GuideEntry[] {
+  const terms = splitWords(query);
+  return GUIDE_ENTRIES.filter(
+    (entry) => entry.powertrains.includes(powertrain) && matchesTerms(entry, terms),
+  );
+}
