@@ -20,7 +20,6 @@ const commonOptions = {
 const nodeOptions = {
   ...commonOptions,
   testEnvironment: 'node',
-  transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
   transformIgnorePatterns: ['/node_modules/(?!jose/)'],
 };
 
@@ -46,14 +45,18 @@ module.exports = {
   projects: [
     createAppProject('unit', 'ios', [
       '<rootDir>/{components,constants,context,contracts,dev,hooks,lib,modules,plugins,stores}/**/*.test.{ts,tsx}',
-      '!**/dev/functions/**',
+      '!**/dev/{eval,functions}/**',
+      '!**/*.node.test.ts',
     ]),
     createAppProject('ios', 'ios', ACCEPTANCE_TESTS),
     createAppProject('android', 'android', ACCEPTANCE_TESTS),
     {
       ...nodeOptions,
-      displayName: 'functions',
-      testMatch: ['<rootDir>/{functions,dev/functions,eval}/**/*.test.ts'],
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/{functions,dev/eval,dev/functions}/**/*.test.ts',
+        '<rootDir>/**/*.node.test.ts',
+      ],
     },
     { ...nodeOptions, displayName: 'emulator', testMatch: ['<rootDir>/tests/emulator/*.test.ts'] },
   ],
