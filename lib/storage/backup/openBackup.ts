@@ -1,0 +1,70 @@
+import uniq from 'lodash/uniq';
+
+import { listPhotoIds } from '@lib/domain/records/collections';
+import { UserFacingError } from '@lib/errors';
+import type { PickedFile } from '@lib/services/FilePicker';
+
+import { resolveBackupLayout } from './backupLayout';
+import { type ExportData, getPhotoEntryName } from './exportFormat';
+import { assertJsonSize } from './limits';
+import { parseExportJson } from './parseExportJson';
+import type { ProgressReporter } from './progress';
+import { unpackZipEntry } from './unpackZipEntry';
+import { isZipFile, readZipDirectory } from './zipDirectory';
+
+/** A validated file. It stays usable until the `PickedFile` is released. */
+export interface Backup {
+  kind: 'zip' | 'json';
+  data: ExportData;
+  /** The photos that a record refers to and the file holds undamaged. */
+  intactPhotoIds: string[];
+  /** Returns null when the photo is missing or damaged. */
+  readPhoto(photoId: string): Promise<Uint8Array | null>;
+}
+
+async function openJson(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
+  assertJsonSize(file.byteCount);
+  const data = await parseExportJson(await file.readBytes(0, file.byteCount), reportProgress);
+  return { kind: 'json', data, intactPhotoIds: [], readPhoto: async () => null };
+}
+
+async function openZip(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
+  const { jsonEntry, photoEntries } = resolveBackupLayout(await readZipDirectory(file));
+
+  // The number of records is unknown until the JSON is parsed.
+  const jsonBytes = await unpackZipEntry(file, jsonEntry, () =>
+    reportProgress({ step: 'records', completedCount: 0, totalCount: 1 }),
+  );
+  if (!jsonBytes) {
+    throw new UserFacingError('The records in this backup are damaged. Copy or download it again.');
+  }
+  const data = await parseExportJson(jsonBytes, reportProgress);
+
+  async function readPhoto(photoId: string): Promise<Uint8Array | null> {
+    const entry = photoEntries.get(getPhotoEntryName(photoId));
+    return entry ? unpackZipEntry(file, entry) : null;
+  }
+
+  const photoIds = uniq(listPhotoIds(data.records));
+  const intactPhotoIds: string[] = [];
+  for (const [index, photoId] of photoIds.entries()) {
+    if (await readPhoto(photoId)) intactPhotoIds.push(photoId);
+    await reportProgress({
+      step: 'photos',
+      completedCount: index + 1,
+      totalCount: photoIds.length,
+    });
+  }
+  return { kind: 'zip', data, intactPhotoIds, readPhoto };
+}
+
+/**
+ * Validates a ZIP backup or a JSON export, whatever its file name, and writes nothing. Rejects with
+ * a `UserFacingError` that names the first fault.
+ */
+export async function openBackup(
+  file: PickedFile,
+  reportProgress: ProgressReporter,
+): Promise<Backup> {
+  return (await isZipFile(file)) ? openZip(file, reportProgress) : openJson(file, reportProgress);
+}

@@ -1,0 +1,112 @@
+import get from 'lodash/get';
+import truncate from 'lodash/truncate';
+import upperFirst from 'lodash/upperFirst';
+import { z } from 'zod';
+
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  EMPTY_RECORD_SET,
+  RECORD_SCHEMAS,
+  type RecordOf,
+} from '@lib/domain/records/collections';
+import { portableSettingsSchema } from '@lib/domain/records/documents';
+import { timestampSchema } from '@lib/domain/records/fields';
+import { vehicleSchema } from '@lib/domain/records/vehicle';
+import { UserFacingError } from '@lib/errors';
+import { COLLECTION_LABELS } from '@lib/format/collectionLabels';
+import { formatNumber } from '@lib/format/formatNumber';
+
+import { countRecords, EXPORT_VERSION, type ExportData, RECORD_BATCH_SIZE } from './exportFormat';
+import type { ProgressReporter } from './progress';
+
+type ListName = CollectionName | 'vehicles';
+
+const headerSchema = z.object({
+  version: z.literal(EXPORT_VERSION),
+  exportedAt: timestampSchema,
+  unreadableValueCount: z.int().min(0),
+  settings: portableSettingsSchema,
+});
+
+const listsSchema = z.looseRecord(z.enum(['vehicles', ...COLLECTION_NAMES]), z.array(z.unknown()));
+
+/** `describeSubject` is a function because formatting a label for every valid row is slow. */
+function parseValue<Value>(
+  schema: z.ZodType<Value>,
+  input: unknown,
+  describeSubject: () => string,
+): Value {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const path = result.error.issues[0]?.path ?? [];
+  if (path.length === 0) throw new UserFacingError(`${describeSubject()} isn't a record.`);
+  const value: unknown = get(input, path);
+  throw new UserFacingError(
+    value === undefined
+      ? `${describeSubject()} has no "${path.join('.')}".`
+      : `${describeSubject()} has an invalid "${path.join('.')}": ${truncate(JSON.stringify(value))}`,
+  );
+}
+
+/** "Trip 12". */
+function describeRow(name: ListName, index: number): string {
+  return `${upperFirst(COLLECTION_LABELS[name].singular)} ${formatNumber(index + 1)}`;
+}
+
+/** Returns a parser for the rows of one list, which also rejects an id that it has seen. */
+function createRowParser<Row extends { id: string }>(name: ListName, schema: z.ZodType<Row>) {
+  const ids = new Set<string>();
+  return (input: unknown, index: number): Row => {
+    const row = parseValue(schema, input, () => describeRow(name, index));
+    if (ids.has(row.id)) {
+      throw new UserFacingError(`${describeRow(name, index)} has a duplicate id: "${row.id}"`);
+    }
+    ids.add(row.id);
+    return row;
+  };
+}
+
+export async function validateExport(
+  document: object,
+  reportProgress: ProgressReporter,
+): Promise<ExportData> {
+  const describeFile = () => 'This file';
+  const { exportedAt, unreadableValueCount, settings } = parseValue(
+    headerSchema,
+    document,
+    describeFile,
+  );
+  const lists = parseValue(listsSchema, document, describeFile);
+
+  const vehicles = lists.vehicles.map(createRowParser('vehicles', vehicleSchema));
+  const vehicleIds = new Set(vehicles.map((vehicle) => vehicle.id));
+  const totalCount = countRecords(lists);
+  let completedCount = 0;
+
+  async function parseCollection<Name extends CollectionName>(name: Name) {
+    const parseRow = createRowParser<RecordOf<Name>>(name, RECORD_SCHEMAS[name]);
+    const rows: RecordOf<Name>[] = [];
+    for (const input of lists[name]) {
+      const row = parseRow(input, rows.length);
+      if (!vehicleIds.has(row.vehicleId)) {
+        throw new UserFacingError(
+          `${describeRow(name, rows.length)} belongs to a vehicle that isn't in this file.`,
+        );
+      }
+      rows.push(row);
+      completedCount += 1;
+      if (completedCount % RECORD_BATCH_SIZE === 0) {
+        await reportProgress({ step: 'records', completedCount, totalCount });
+      }
+    }
+    return rows;
+  }
+
+  let records = EMPTY_RECORD_SET;
+  for (const name of COLLECTION_NAMES) {
+    records = { ...records, [name]: await parseCollection(name) };
+  }
+  return { exportedAt, unreadableValueCount, settings, vehicles, records };
+}
