@@ -104,10 +104,11 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Milewright uses your location to measure a trip that you start. It stays on your phone.',
+          'Milewright uses your location to measure the distance of drives that you choose to track. The route stays on this phone and is deleted when you save the trip.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, and App Store Connect rejects such a binary without this.
+        motionUsagePermission: 'Milewright does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
