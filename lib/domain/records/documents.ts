@@ -35,6 +35,8 @@ export type Usage = z.infer<typeof usageSchema>;
 /** A cache of the server's answer. It is never part of a backup. */
 const subscriptionSchema = z.object({
   proExpiresAtMs: z.int().nullable(),
+  /** The purchase behind `proExpiresAtMs`. The stores stop listing a refunded one. */
+  confirmedPurchase: verifySubscriptionRequestSchema.nullable(),
   /** A purchase that the store completed and the server has not confirmed yet. */
   unconfirmedPurchase: verifySubscriptionRequestSchema.nullable(),
   /** The vehicle chosen to stay editable without Pro. Confirming Pro resets it. */
@@ -69,5 +71,10 @@ export const DEFAULT_DOCUMENTS: Documents = {
     lastBackupDate: null,
   },
   usage: { monthKey: null, diagnoses: 0, extractions: 0 },
-  subscription: { proExpiresAtMs: null, unconfirmedPurchase: null, chosenVehicleId: null },
+  subscription: {
+    proExpiresAtMs: null,
+    confirmedPurchase: null,
+    unconfirmedPurchase: null,
+    chosenVehicleId: null,
+  },
 };

@@ -18,14 +18,16 @@ export const odometerReadingSchema = baseRecordSchema.extend({ odometer: odomete
 export type OdometerReading = z.infer<typeof odometerReadingSchema>;
 
 /** `date` is the day on which the item was added; its first interval starts then. */
-export const scheduleItemSchema = baseRecordSchema.extend({
-  /** A template's code, or the item's own id for a custom item. */
-  code: idSchema,
-  title: nameSchema,
-  intervalDistance: distanceSchema.nullable(),
-  intervalMonths: z.int().min(1).max(MAX_INTERVAL_MONTHS).nullable(),
-  isEnabled: z.boolean(),
-});
+export const scheduleItemSchema = baseRecordSchema
+  .extend({
+    /** A template's code, or the item's own id for a custom item. */
+    code: idSchema,
+    title: nameSchema,
+    intervalDistance: distanceSchema.refine(({ value }) => value > 0).nullable(),
+    intervalMonths: z.int().min(1).max(MAX_INTERVAL_MONTHS).nullable(),
+    isEnabled: z.boolean(),
+  })
+  .refine((item) => item.intervalDistance ?? item.intervalMonths, 'No interval is set');
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;
 
 /** The result of "Mark done". */
