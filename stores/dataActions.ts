@@ -1,0 +1,72 @@
+// Actions on all of the stored data at once.
+import type { RecordSet } from '@lib/domain/records/collections';
+import { DEFAULT_DOCUMENTS, type PortableSettings } from '@lib/domain/records/documents';
+import type { Vehicle } from '@lib/domain/records/vehicle';
+
+import { commitChange } from './commitChange';
+import { loadData, syncStorageStatus } from './loadData';
+import { removeOrphanedPhotos } from './photoFiles';
+import type { AppRuntime } from './runtime';
+
+export interface PortableData {
+  settings: PortableSettings;
+  vehicles: readonly Vehicle[];
+  /** The records of all vehicles. */
+  records: RecordSet;
+}
+
+/** Loads the data, then finishes any deletion of photos that was interrupted. */
+export async function launchApp(runtime: AppRuntime): Promise<void> {
+  await loadData(runtime);
+  await removeOrphanedPhotos(runtime);
+}
+
+/** The photos that `data` references must be stored first. Consent, usage and Pro stay as they are. */
+export async function replaceAllData(runtime: AppRuntime, data: PortableData): Promise<void> {
+  await commitChange(
+    runtime,
+    ({ settings }) => ({
+      removesAllVehicles: true,
+      savedVehicles: data.vehicles,
+      savedRecords: data.records,
+      documents: { settings: { ...settings, ...data.settings } },
+    }),
+    { allowsReadOnly: true },
+  );
+  await removeOrphanedPhotos(runtime);
+}
+
+/** Keeps the usage counter, so that it cannot reset the quota, and the Pro status. */
+export async function deleteAllData(runtime: AppRuntime): Promise<void> {
+  await commitChange(runtime, ({ subscription }) => ({
+    removesAllVehicles: true,
+    documents: {
+      settings: DEFAULT_DOCUMENTS.settings,
+      subscription: { ...subscription, chosenVehicleId: null },
+    },
+  }));
+  await discardUnreadableValues(runtime);
+}
+
+/** Shares the unreadable values as they are stored; null stands for one that the phone withholds. */
+export async function exportUnreadableValues(runtime: AppRuntime): Promise<void> {
+  const names = runtime.dataStore.getState().unreadableNames;
+  const values = await runtime.databaseMutex.runExclusive(() =>
+    runtime.database.readRawValues(names),
+  );
+  const entries = names.map((name, index) => ({ name, value: values[index] }));
+  await runtime.services.fileSharer.shareText({
+    name: 'milewright-unreadable-data.json',
+    mimeType: 'application/json',
+    text: JSON.stringify(entries, null, 2),
+  });
+}
+
+export async function discardUnreadableValues(runtime: AppRuntime): Promise<void> {
+  const { database, databaseMutex, dataStore } = runtime;
+  await databaseMutex.runExclusive(async () => {
+    await database.discardUnreadableValues();
+    dataStore.setState(syncStorageStatus(database, dataStore.getState()));
+  });
+  await removeOrphanedPhotos(runtime);
+}
