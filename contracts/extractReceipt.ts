@@ -21,8 +21,8 @@ export type ServiceCategory = z.infer<typeof serviceCategorySchema>;
 export const lineItemSchema = z.object({
   description: z.string().min(1).max(MAX_NAME_LENGTH),
   category: serviceCategorySchema,
-  /** Negative for a coupon or discount. */
-  amountCents: z.int().min(-MAX_AMOUNT_CENTS).max(MAX_AMOUNT_CENTS),
+  /** Negative for a coupon or discount. Null when the line has no price. */
+  amountCents: z.int().min(-MAX_AMOUNT_CENTS).max(MAX_AMOUNT_CENTS).nullable(),
 });
 export type LineItem = z.infer<typeof lineItemSchema>;
 
@@ -37,9 +37,7 @@ export const extractReceiptResponseSchema = z.object({
   shop: z.string().min(1).max(MAX_NAME_LENGTH).nullable(),
   date: z.iso.date().nullable(),
   odometer: z.int().min(0).max(MAX_ODOMETER).nullable(),
-  lineItems: z
-    .array(lineItemSchema.extend({ amountCents: lineItemSchema.shape.amountCents.nullable() }))
-    .max(MAX_LINE_ITEM_COUNT),
+  lineItems: z.array(lineItemSchema).max(MAX_LINE_ITEM_COUNT),
   totalCents: z.int().min(0).max(MAX_AMOUNT_CENTS).nullable(),
 });
 export type ExtractReceiptResponse = z.infer<typeof extractReceiptResponseSchema>;
