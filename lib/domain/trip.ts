@@ -1,0 +1,65 @@
+import sumBy from 'lodash/sumBy';
+
+import type { DistanceUnit } from '@contracts/common';
+
+import { convertDistance } from './distance';
+import type { Trip } from './records/trip';
+
+export type TripKind = 'business' | 'commute' | 'personal';
+
+export function getTripKind({ isBusiness, isCommute }: Trip): TripKind {
+  if (isBusiness) return 'business';
+  return isCommute ? 'commute' : 'personal';
+}
+
+export function getTripDistance(trip: Pick<Trip, 'distance' | 'unit'>, unit: DistanceUnit): number {
+  return convertDistance({ value: trip.distance, unit: trip.unit }, unit);
+}
+
+export function sumTripDistances(trips: readonly Trip[], unit: DistanceUnit): number {
+  return sumBy(trips, (trip) => getTripDistance(trip, unit));
+}
+
+/** The IRS asks for the purpose and the destination of every business trip. */
+export function listMissingDetails(trip: Trip): ('purpose' | 'destination')[] {
+  if (!trip.isBusiness) return [];
+  return (['purpose', 'destination'] as const).filter((field) => trip[field] === null);
+}
+
+export function isIncomplete(trip: Trip): boolean {
+  return listMissingDetails(trip).length > 0;
+}
+
+export interface BusinessTotals {
+  distance: number;
+  /** The sum of the stored deductions. */
+  deductionCents: number;
+  parkingAndTollsCents: number;
+}
+
+export function calculateBusinessTotals(
+  trips: readonly Trip[],
+  unit: DistanceUnit,
+): BusinessTotals {
+  const businessTrips = trips.filter((trip) => trip.isBusiness);
+  return {
+    distance: sumTripDistances(businessTrips, unit),
+    deductionCents: sumBy(businessTrips, (trip) => trip.deductionCents),
+    parkingAndTollsCents: sumBy(businessTrips, (trip) => trip.parkingAndTollsCents ?? 0),
+  };
+}
+
+/** Returns up to `count` distinct values of `field`, in the order of `trips`. */
+export function listRecentValues(
+  trips: readonly Trip[],
+  field: 'purpose' | 'destination',
+  count: number,
+): string[] {
+  const values = new Set<string>();
+  for (const trip of trips) {
+    if (values.size === count) break;
+    const value = trip[field];
+    if (value !== null) values.add(value);
+  }
+  return [...values];
+}
