@@ -29,7 +29,7 @@ export function createFakeFileSharer(onShare?: (file: SharedFile) => void): Fake
 
     async shareStream({ name, mimeType }, writeContent) {
       const chunks: Uint8Array[] = [];
-      await writeContent((chunk) => {
+      const result = await writeContent((chunk) => {
         if (sharer.isFailing) throw new Error(`No space left on device while writing ${name}`);
         chunks.push(chunk.slice());
       });
@@ -44,6 +44,7 @@ export function createFakeFileSharer(onShare?: (file: SharedFile) => void): Fake
       };
       sharer.sharedFiles.push(file);
       onShare?.(file);
+      return result;
     },
 
     shareText: ({ text, ...file }) =>

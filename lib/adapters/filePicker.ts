@@ -17,9 +17,9 @@ export function createFilePicker(): FilePicker {
       return {
         name: asset.name,
         byteCount: file.size,
-        async readBytes(offset, length) {
+        readBytes(offset, length) {
           handle.offset = offset;
-          return handle.readBytes(length);
+          return Promise.resolve(handle.readBytes(length));
         },
         release() {
           handle.close();

@@ -1,30 +1,44 @@
-import { FileMode } from 'expo-file-system';
+import { type File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer } from '@lib/services/FileSharer';
+import type { ChunkWriter, FileSharer } from '@lib/services/FileSharer';
 
 import { prepareSharedFile, removeShareDirectory } from './shareDirectory';
 
-export function createFileSharer(): FileSharer {
-  const shareStream: FileSharer['shareStream'] = async ({ name, mimeType }, writeContent) => {
-    const file = prepareSharedFile(name);
-    file.create();
-    const handle = file.open(FileMode.WriteOnly);
-    try {
-      await writeContent((chunk) => handle.writeBytes(chunk));
-    } catch (error) {
-      handle.close();
-      file.delete();
-      throw error;
-    }
+async function streamToFile<Result>(
+  file: File,
+  writeContent: (writeChunk: ChunkWriter) => Promise<Result>,
+): Promise<Result> {
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    return await writeContent((chunk) => handle.writeBytes(chunk));
+  } catch (error) {
+    file.delete();
+    throw error;
+  } finally {
     handle.close();
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
-  };
+  }
+}
 
+export function createFileSharer(): FileSharer {
   return {
-    shareStream,
-    shareText: ({ text, ...file }) =>
-      shareStream(file, async (writeChunk) => writeChunk(new TextEncoder().encode(text))),
-    removeTemporaryFiles: async () => removeShareDirectory(),
+    async shareText({ name, mimeType, text }) {
+      const file = prepareSharedFile(name);
+      file.write(new TextEncoder().encode(text));
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+
+    async shareStream({ name, mimeType }, writeContent) {
+      const file = prepareSharedFile(name);
+      const result = await streamToFile(file, writeContent);
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      return result;
+    },
+
+    removeTemporaryFiles() {
+      removeShareDirectory();
+      return Promise.resolve();
+    },
   };
 }

@@ -38,10 +38,12 @@ interface Report {
   subtitle: string;
   body: Html;
   footer: string;
+  /** Pages that follow the footer. */
+  appendix?: Html;
 }
 
 /** Returns a complete document for `PdfPrinter`. */
-export function renderReport({ kind, title, subtitle, body, footer }: Report): string {
+export function renderReport({ kind, title, subtitle, body, footer, appendix }: Report): string {
   const styleElement = new Html(`<style>${REPORT_STYLES}</style>`);
   return html`<!doctype html>
     <html lang="en">
@@ -59,6 +61,7 @@ export function renderReport({ kind, title, subtitle, body, footer }: Report): s
         </header>
         ${body}
         <footer>${footer}</footer>
+        ${appendix ?? null}
       </body>
     </html>`.markup;
 }

@@ -35,8 +35,16 @@ th:last-child, td:last-child { padding-right: 0; }
 th { border-bottom: 1pt solid #858c99; vertical-align: bottom; }
 td { border-bottom: 0.5pt solid #e5e7eb; overflow-wrap: anywhere; }
 tr.total td { border-top: 1pt solid #858c99; border-bottom: 0; font-weight: 700; }
+table + table, p + table { margin-top: 12pt; }
+table + p { margin-top: 6pt; }
+table + h3, p + h3 { margin-top: 14pt; }
+table.dense { table-layout: fixed; font-size: 8.5pt; }
+.dense th { font-size: 7pt; }
+.dense th, .dense td { padding: 2pt 6pt 2pt 0; }
 .number { text-align: right; white-space: nowrap; }
 .nowrap { white-space: nowrap; }
+.narrow { width: 80pt; }
+.split { display: flex; justify-content: space-between; gap: 12pt; }
 .supporting { color: #4b5563; }
 .notice { margin-top: 10pt; padding: 8pt 10pt; border-radius: 6pt; background: #fef3c7; color: #92400e; }
 .new-page { break-before: page; }

@@ -12,11 +12,14 @@ export type ChunkWriter = (chunk: Uint8Array) => void;
  */
 export interface FileSharer {
   shareText(file: OutputFile & { text: string }): Promise<void>;
-  /** Writes each chunk straight to disk. If `writeContent` rejects, nothing is shared or kept. */
-  shareStream(
+  /**
+   * Writes each chunk straight to disk and returns the result of `writeContent`. If that rejects,
+   * nothing is shared or kept.
+   */
+  shareStream<Result>(
     file: OutputFile,
-    writeContent: (writeChunk: ChunkWriter) => Promise<void>,
-  ): Promise<void>;
+    writeContent: (writeChunk: ChunkWriter) => Promise<Result>,
+  ): Promise<Result>;
   /** Deletes the temporary copy of the last shared file. */
   removeTemporaryFiles(): Promise<void>;
 }

@@ -2,13 +2,13 @@ import uniq from 'lodash/uniq';
 
 import { listPhotoIds } from '@lib/domain/records/collections';
 import { UserFacingError } from '@lib/errors';
+import type { ProgressReporter } from '@lib/progress';
 import type { PickedFile } from '@lib/services/FilePicker';
 
 import { resolveBackupLayout } from './backupLayout';
 import { type ExportData, getPhotoEntryName } from './exportFormat';
 import { assertJsonSize } from './limits';
 import { parseExportJson } from './parseExportJson';
-import type { ProgressReporter } from './progress';
 import { unpackZipEntry } from './unpackZipEntry';
 import { isZipFile, readZipDirectory } from './zipDirectory';
 
@@ -25,7 +25,7 @@ export interface Backup {
 async function openJson(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
   assertJsonSize(file.byteCount);
   const data = await parseExportJson(await file.readBytes(0, file.byteCount), reportProgress);
-  return { kind: 'json', data, intactPhotoIds: [], readPhoto: async () => null };
+  return { kind: 'json', data, intactPhotoIds: [], readPhoto: () => Promise.resolve(null) };
 }
 
 async function openZip(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { UserFacingError } from '@lib/errors';
+import type { ProgressReporter } from '@lib/progress';
 
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportData } from './exportFormat';
-import type { ProgressReporter } from './progress';
 import { validateExport } from './validateExport';
 
 export const FOREIGN_FILE_MESSAGE = "This file isn't a Milewright backup or export.";

@@ -16,9 +16,9 @@ import { vehicleSchema } from '@lib/domain/records/vehicle';
 import { UserFacingError } from '@lib/errors';
 import { COLLECTION_LABELS } from '@lib/format/collectionLabels';
 import { formatNumber } from '@lib/format/formatNumber';
+import type { ProgressReporter } from '@lib/progress';
 
 import { countRecords, EXPORT_VERSION, type ExportData, RECORD_BATCH_SIZE } from './exportFormat';
-import type { ProgressReporter } from './progress';
 
 type ListName = CollectionName | 'vehicles';
 
@@ -55,19 +55,6 @@ function describeRow(name: ListName, index: number): string {
   return `${upperFirst(COLLECTION_LABELS[name].singular)} ${formatNumber(index + 1)}`;
 }
 
-/** Returns a parser for the rows of one list, which also rejects an id that it has seen. */
-function createRowParser<Row extends { id: string }>(name: ListName, schema: z.ZodType<Row>) {
-  const ids = new Set<string>();
-  return (input: unknown, index: number): Row => {
-    const row = parseValue(schema, input, () => describeRow(name, index));
-    if (ids.has(row.id)) {
-      throw new UserFacingError(`${describeRow(name, index)} has a duplicate id: "${row.id}"`);
-    }
-    ids.add(row.id);
-    return row;
-  };
-}
-
 export async function validateExport(
   document: object,
   reportProgress: ProgressReporter,
@@ -80,19 +67,32 @@ export async function validateExport(
   );
   const lists = parseValue(listsSchema, document, describeFile);
 
-  const vehicles = lists.vehicles.map(createRowParser('vehicles', vehicleSchema));
+  const ids = new Set<string>();
+  function parseRow<Row extends { id: string }>(
+    name: ListName,
+    schema: z.ZodType<Row>,
+    index: number,
+  ) {
+    const row = parseValue(schema, lists[name][index], () => describeRow(name, index));
+    if (ids.has(row.id)) {
+      throw new UserFacingError(`${describeRow(name, index)} has a duplicate id: "${row.id}"`);
+    }
+    ids.add(row.id);
+    return row;
+  }
+
+  const vehicles = lists.vehicles.map((_, index) => parseRow('vehicles', vehicleSchema, index));
   const vehicleIds = new Set(vehicles.map((vehicle) => vehicle.id));
   const totalCount = countRecords(lists);
   let completedCount = 0;
 
   async function parseCollection<Name extends CollectionName>(name: Name) {
-    const parseRow = createRowParser<RecordOf<Name>>(name, RECORD_SCHEMAS[name]);
     const rows: RecordOf<Name>[] = [];
-    for (const input of lists[name]) {
-      const row = parseRow(input, rows.length);
+    for (const index of lists[name].keys()) {
+      const row = parseRow<RecordOf<Name>>(name, RECORD_SCHEMAS[name], index);
       if (!vehicleIds.has(row.vehicleId)) {
         throw new UserFacingError(
-          `${describeRow(name, rows.length)} belongs to a vehicle that isn't in this file.`,
+          `${describeRow(name, index)} belongs to a vehicle that isn't in this file.`,
         );
       }
       rows.push(row);

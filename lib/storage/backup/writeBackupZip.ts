@@ -2,12 +2,12 @@ import { type DeflateOptions, Zip, ZipDeflate } from 'fflate';
 import uniq from 'lodash/uniq';
 
 import { listPhotoIds } from '@lib/domain/records/collections';
+import type { ProgressReporter } from '@lib/progress';
 import type { ChunkWriter } from '@lib/services/FileSharer';
 import type { MediaStore } from '@lib/services/MediaStore';
 
 import { type ExportData, getPhotoEntryName, JSON_ENTRY_NAME } from './exportFormat';
 import { assertEntryCount, assertPhotoSize, assertUnpackedSize } from './limits';
-import type { ProgressReporter } from './progress';
 import { writeExportJson } from './writeExportJson';
 
 const JSON_COMPRESSION: DeflateOptions = { level: 1 };

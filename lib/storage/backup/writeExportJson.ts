@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 
 import { COLLECTION_NAMES } from '@lib/domain/records/collections';
 import { portableSettingsSchema } from '@lib/domain/records/documents';
+import type { ProgressReporter } from '@lib/progress';
 import type { ChunkWriter } from '@lib/services/FileSharer';
 
 import {
@@ -12,7 +13,6 @@ import {
   RECORD_BATCH_SIZE,
 } from './exportFormat';
 import { assertJsonSize } from './limits';
-import type { ProgressReporter } from './progress';
 
 function serializeRows(rows: readonly object[]): string {
   return rows.map((row) => `\n    ${JSON.stringify(row)}`).join(',');

@@ -2,10 +2,13 @@
 const YIELD_INTERVAL_MS = 60;
 
 export interface Progress {
-  step: 'records' | 'photos';
+  /** A `commit` has no measurable progress and cannot be cancelled once it has begun. */
+  step: 'records' | 'photos' | 'commit';
   completedCount: number;
   totalCount: number;
 }
+
+export const COMMIT_PROGRESS: Progress = { step: 'commit', completedCount: 1, totalCount: 1 };
 
 /** Called after each unit of work. It rejects to cancel the work. */
 export type ProgressReporter = (progress: Progress) => Promise<void>;
