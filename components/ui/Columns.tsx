@@ -1,0 +1,30 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@constants/theme';
+
+interface ColumnsProps {
+  /** The relative width of each child; equal by default. */
+  weights?: readonly number[];
+  gap?: number;
+  children: ReactNode;
+}
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
+/** Sets fields or buttons side by side, or one below the other when the text is large. */
+export function Columns({ weights = [], gap = spacing.md, children }: ColumnsProps) {
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const columns = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[{ gap }, isSideBySide && styles.row]}>
+      {columns.map((column, index) => (
+        <View key={column.key} style={isSideBySide && { flex: weights[index] ?? 1 }}>
+          {column}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
