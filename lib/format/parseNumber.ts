@@ -45,14 +45,15 @@ export function parseAmountCents(text: string): number | null {
 /** Parses a non-negative whole number. `45,210`, `45.210` and `45 210` are the same. */
 export function parseWholeNumber(text: string): number | null {
   const digits = splitDigits(text.trim());
-  if (!digits || Number(digits.fraction) !== 0) return null;
+  // One zero is the tenths digit of an odometer. Two, as in `45,00`, are a mistyped group.
+  if (!digits || !['', '0'].includes(digits.fraction)) return null;
   return Number(digits.integer);
 }
 
 /**
- * Parses a non-negative quantity. `42.125` could mean 42,125; it is read as a decimal when that
- * would exceed `maximum`. Otherwise the rule for amounts applies: a comma groups thousands, and a
- * point is ambiguous and gives null.
+ * Parses a non-negative quantity. `42.125` and `42,125` are decimals in a field whose `maximum` has
+ * no thousands. In a larger field a comma groups thousands, and a point is a decimal point unless
+ * it could group thousands within `maximum`, which is ambiguous and gives null.
  */
 export function parseDecimal(text: string, maximum: number): number | null {
   const trimmedText = text.trim();
@@ -61,6 +62,7 @@ export function parseDecimal(text: string, maximum: number): number | null {
   const value = Number(`0${digits.integer}.${digits.fraction}`);
 
   if (!SINGLE_GROUP.test(trimmedText)) return value;
-  if (trimmedText.includes('.')) return value > maximum ? Number(trimmedText) : null;
-  return value > maximum && maximum < 1000 ? Number(trimmedText.replace(',', '.')) : value;
+  if (maximum < 1000) return Number(trimmedText.replace(',', '.'));
+  if (trimmedText.includes(',')) return value;
+  return value > maximum ? Number(trimmedText) : null;
 }
