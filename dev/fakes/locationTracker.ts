@@ -47,6 +47,7 @@ export function createFakeLocationTracker(
       return tracker.access;
     },
     async start() {
+      if (tracker.access !== 'granted') throw new Error(`Location access is ${tracker.access}`);
       tracker.isStarted = true;
       if (isReplaying) replayTimer ??= setInterval(replayFix, 1000);
     },

@@ -1,5 +1,9 @@
+import round from 'lodash/round';
 import { z } from 'zod';
 
+import type { DistanceUnit } from '@contracts/common';
+
+import { convertDistance } from './distance';
 import { calendarDateSchema, idSchema } from './records/fields';
 
 const measurementSchema = z.object({
@@ -22,3 +26,23 @@ export const openTripSchema = z.object({
   measurement: measurementSchema.nullable(),
 });
 export type OpenTrip = z.infer<typeof openTripSchema>;
+
+const METERS_PER_KILOMETER = 1000;
+const SIGNAL_TIMEOUT_MS = 15_000;
+export const MIN_TRACKED_MILES = 0.1;
+
+export function convertMeters(meters: number, unit: DistanceUnit): number {
+  return convertDistance({ value: meters / METERS_PER_KILOMETER, unit: 'km' }, unit);
+}
+
+/** GPS supports no more than tenths of a unit. */
+export function toTrackedDistance(meters: number, unit: DistanceUnit): number {
+  return round(convertMeters(meters, unit), 1);
+}
+
+export type SignalStatus = 'searching' | 'good' | 'lost';
+
+export function getSignalStatus(lastFixTimestampMs: number | null, nowMs: number): SignalStatus {
+  if (lastFixTimestampMs === null) return 'searching';
+  return nowMs - lastFixTimestampMs <= SIGNAL_TIMEOUT_MS ? 'good' : 'lost';
+}

@@ -16,7 +16,7 @@ const MAX_SPEED_METERS_PER_SECOND = 70;
 const STATIONARY_SPEED_METERS_PER_SECOND = 1;
 const MIN_STEP_METERS = 10;
 /** A step counts beyond this multiple of the accuracy. The less sure the motion, the higher. */
-const ACCURACY_FACTORS = { moving: 2, unknown: 3, stationary: 5 };
+const ACCURACY_FACTORS = { moving: 2.5, unknown: 3, stationary: 5 };
 const MIN_RUN_FIX_COUNT = 10;
 const MIN_GAP_MS = 30_000;
 const MIN_GAP_METERS = 100;

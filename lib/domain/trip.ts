@@ -5,6 +5,21 @@ import type { DistanceUnit } from '@contracts/common';
 import { convertDistance } from './distance';
 import type { Trip } from './records/trip';
 
+/** The part of a trip that the user enters. */
+export type TripFields = Pick<
+  Trip,
+  | 'date'
+  | 'distance'
+  | 'unit'
+  | 'startOdometer'
+  | 'endOdometer'
+  | 'purpose'
+  | 'destination'
+  | 'isBusiness'
+  | 'isCommute'
+  | 'parkingAndTollsCents'
+>;
+
 export type TripKind = 'business' | 'commute' | 'personal';
 
 export function getTripKind({ isBusiness, isCommute }: Trip): TripKind {
@@ -62,4 +77,9 @@ export function listRecentValues(
     if (value !== null) values.add(value);
   }
   return [...values];
+}
+
+export function filterTripsByYear(trips: readonly Trip[], year: number): Trip[] {
+  const datePrefix = `${year}-`;
+  return trips.filter((trip) => trip.date.startsWith(datePrefix));
 }

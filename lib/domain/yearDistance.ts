@@ -1,12 +1,8 @@
-import sortBy from 'lodash/sortBy';
-
-import type { DistanceUnit } from '@contracts/common';
-
-import { type CalendarDate, countDaysBetween, getYear } from './calendarDate';
-import { convertDistance, type Distance } from './distance';
+import { type CalendarDate, getYear } from './calendarDate';
+import { estimateOdometer, type OdometerEntry } from './odometer';
 
 export interface YearDistance {
-  /** Whole units driven from `startDate` to `endDate`. */
+  /** Driven from `startDate` to `endDate`, in the unit of the entries. */
   distance: number;
   startDate: CalendarDate;
   endDate: CalendarDate;
@@ -16,53 +12,35 @@ export interface YearDistance {
   isEstimated: boolean;
 }
 
-interface Point {
-  date: CalendarDate;
-  value: number;
-}
-
-interface Boundary {
-  value: number;
-  isEstimated: boolean;
-}
-
 /** Returns the odometer as `year` began, or null without entries on both sides of that moment. */
-function findYearStart(points: Point[], year: number): Boundary | null {
-  const newYearsDay = `${year}-01-01`;
-  const before = points.findLast((point) => point.date < newYearsDay);
-  const after = points.find((point) => point.date >= newYearsDay);
-  if (before?.date === `${year - 1}-12-31`) return { value: before.value, isEstimated: false };
-  if (after?.date === newYearsDay) return { value: after.value, isEstimated: false };
-  if (!before || !after) return null;
-
-  const elapsedShare =
-    countDaysBetween(before.date, newYearsDay) / countDaysBetween(before.date, after.date);
-  return {
-    value: before.value + (after.value - before.value) * elapsedShare,
-    isEstimated: before.value !== after.value,
-  };
+function findYearStart(entries: readonly OdometerEntry[], year: number) {
+  const firstDay = `${year}-01-01`;
+  const previous = entries.find((entry) => entry.date < firstDay);
+  const next = entries.findLast((entry) => entry.date >= firstDay);
+  if (previous?.date === `${year - 1}-12-31`) return { value: previous.value, isEstimated: false };
+  if (next?.date === firstDay) return { value: next.value, isEstimated: false };
+  if (!previous || !next) return null;
+  return { value: estimateOdometer(entries, firstDay), isEstimated: previous.value !== next.value };
 }
 
-/** Returns null when `entries` do not span any part of `year`, or when they decrease across it. */
+/**
+ * `entries` come from `listOdometerEntries`. Returns null when they span no part of `year`, or
+ * decrease across it.
+ */
 export function calculateYearDistance(
-  entries: readonly { date: CalendarDate; odometer: Distance }[],
+  entries: readonly OdometerEntry[],
   year: number,
-  unit: DistanceUnit,
 ): YearDistance | null {
-  const points = sortBy(
-    entries.map(({ date, odometer }) => ({ date, value: convertDistance(odometer, unit) })),
-    ['date', 'value'],
-  );
-  const pointsInYear = points.filter((point) => getYear(point.date) === year);
-  const yearStart = findYearStart(points, year);
-  const yearEnd = findYearStart(points, year + 1);
-  const start = yearStart ? { ...yearStart, date: `${year}-01-01` } : pointsInYear[0];
-  const end = yearEnd ? { ...yearEnd, date: `${year}-12-31` } : pointsInYear.at(-1);
+  const entriesInYear = entries.filter((entry) => getYear(entry.date) === year);
+  const yearStart = findYearStart(entries, year);
+  const yearEnd = findYearStart(entries, year + 1);
+  const start = yearStart ? { ...yearStart, date: `${year}-01-01` } : entriesInYear.at(-1);
+  const end = yearEnd ? { ...yearEnd, date: `${year}-12-31` } : entriesInYear[0];
   if (!start || !end || end.value < start.value) return null;
   if (start.date === end.date && start.value === end.value) return null;
 
   return {
-    distance: Math.round(end.value - start.value),
+    distance: end.value - start.value,
     startDate: start.date,
     endDate: end.date,
     isWholeYear: yearStart !== null && yearEnd !== null,
