@@ -27,7 +27,7 @@ export interface BackupZipResult {
 /** Holds one photo in memory at a time. */
 export async function writeBackupZip(
   data: ExportData,
-  mediaStore: MediaStore,
+  mediaStore: Pick<MediaStore, 'readBytes'>,
   writeChunk: ChunkWriter,
   reportProgress: ProgressReporter,
 ): Promise<BackupZipResult> {
