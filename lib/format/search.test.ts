@@ -42,6 +42,10 @@ describe('service record search', () => {
     expect(findMatches(index, 'tire')).toEqual([rotation]);
   });
 
+  it('matches only at the start of a word', () => {
+    expect(findMatches(index, 'ads')).toEqual([]);
+  });
+
   it('requires every word', () => {
     expect(findMatches(index, 'pads rotation')).toEqual([]);
   });

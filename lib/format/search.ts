@@ -9,9 +9,11 @@ import { formatMonthName } from './formatDate';
 
 export type SearchIndex<Item> = readonly { item: Item; text: string }[];
 
-/** Phone keyboards type curly apostrophes, and amounts are typed with or without `$` and `,`. */
+/** Apostrophes, `$` and `,` are dropped, because people type names and amounts with or without. */
 function normalizeText(text: string): string {
-  return deburr(text.toLowerCase()).replace(/['’$,]/g, '');
+  return deburr(text.toLowerCase())
+    .replace(/['’$,]/g, '')
+    .replace(/[\s\-/()*"“”?!:;]+/g, ' ');
 }
 
 /** Normalizes each item's text once, so that a keystroke only compares strings. */
@@ -19,14 +21,14 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): SearchIndex<Item> {
-  return items.map((item) => ({ item, text: normalizeText(getText(item)) }));
+  return items.map((item) => ({ item, text: ` ${normalizeText(getText(item))}` }));
 }
 
-/** Returns the items that contain every word of `query`, in their original order. */
+/** Returns the items in which each word of `query` begins a word, in their original order. */
 export function findMatches<Item>(index: SearchIndex<Item>, query: string): Item[] {
-  const words = normalizeText(query).match(/\S+/g) ?? [];
+  const prefixes = ` ${normalizeText(query)}`.match(/ \S+/g) ?? [];
   return index
-    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .filter(({ text }) => prefixes.every((prefix) => text.includes(prefix)))
     .map(({ item }) => item);
 }
 
