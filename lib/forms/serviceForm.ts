@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import { z } from 'zod';
 
 import { MAX_AMOUNT_CENTS } from '@contracts/common';
@@ -56,11 +57,8 @@ export function listSelectedCodes(
   scheduleItems: readonly ScheduleItem[],
 ): string[] {
   const suggestedCodes = suggestScheduleCodes(values.lineItems, scheduleItems);
-  const choices = {
-    ...Object.fromEntries(suggestedCodes.map((code) => [code, true])),
-    ...values.scheduleChoices,
-  };
-  return Object.keys(choices).filter((code) => choices[code]);
+  const codes = union(Object.keys(values.scheduleChoices), suggestedCodes);
+  return codes.filter((code) => values.scheduleChoices[code] !== false);
 }
 
 /** Reads the amounts while the user types. One that is not valid yet counts as unknown. */
