@@ -8,7 +8,7 @@ export const BODY_LIGHTS = [
     name: 'Airbag',
     color: 'red',
     shape: 'A seated person facing a large ball',
-    keywords: 'SRS air bag restraint balloon circle man',
+    keywords: 'SRS airbags air bag restraint balloon circle man',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'soon',
@@ -107,7 +107,7 @@ export const BODY_LIGHTS = [
     name: 'Bulb out',
     color: 'amber',
     shape: 'A light bulb with rays and an exclamation mark',
-    keywords: 'headlight taillight exterior failure sun point',
+    keywords: 'headlights taillights exterior failure sun point',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'soon',

@@ -8,7 +8,7 @@ export const CHASSIS_LIGHTS = [
     name: 'Brake system',
     color: 'red',
     shape: 'An exclamation mark in a circle between two curves, or the word BRAKE',
-    keywords: 'fluid point brackets parentheses',
+    keywords: 'brakes fluid point brackets parentheses',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'urgent',
@@ -46,7 +46,7 @@ export const CHASSIS_LIGHTS = [
     name: 'Parking brake',
     color: 'red',
     shape: 'The letter P in a circle between two curves, or the word PARK',
-    keywords: 'handbrake emergency EPB brackets parentheses',
+    keywords: 'brakes handbrake emergency EPB brackets parentheses',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'informational',
@@ -72,7 +72,7 @@ export const CHASSIS_LIGHTS = [
     name: 'Tire pressure',
     color: 'amber',
     shape: 'An exclamation mark in a horseshoe with tread along the bottom',
-    keywords: 'TPMS tyre flat puncture air low point',
+    keywords: 'TPMS tires tyres flat puncture air low point',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'soon',
@@ -142,7 +142,7 @@ export const CHASSIS_LIGHTS = [
     name: 'Brake pads',
     color: 'amber',
     shape: 'A circle between two dashed curves',
-    keywords: 'worn wear linings dotted broken lines',
+    keywords: 'brakes worn wear linings dotted broken lines',
     powertrains: POWERTRAINS,
     steady: {
       severity: 'soon',

@@ -6,7 +6,7 @@ export const DIESEL_LIGHTS = [
     name: 'Glow plugs',
     color: 'amber',
     shape: 'A wire coiled into two loops',
-    keywords: 'diesel preheat wait start spring curly squiggle',
+    keywords: 'diesel coil preheat wait start spring curly squiggle',
     powertrains: ['diesel'],
     steady: {
       severity: 'informational',

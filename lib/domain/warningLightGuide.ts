@@ -5,6 +5,7 @@ import { ELECTRIC_LIGHTS } from '@constants/warningLights/electricLights';
 import { ENGINE_LIGHTS } from '@constants/warningLights/engineLights';
 import type { LampColor, WarningLight } from '@constants/warningLights/warningLight';
 import type { Powertrain } from '@contracts/common';
+import { createSearchIndex, findMatches } from '@lib/format/search';
 
 const LIGHT_DEFINITIONS = [
   ...ENGINE_LIGHTS,
@@ -23,21 +24,11 @@ const COLOR_KEYWORDS: Record<LampColor, string> = { red: 'red', amber: 'amber ye
 
 /** Every light matches these, so they never narrow a query such as "the oil light is on". */
 const GENERIC_KEYWORDS =
-  'a an and the my is in on of with like looks light lamp symbol icon sign warning dashboard ' +
+  'a an and the my is in on of with like looks lights lamp symbol icon sign warning dashboard ' +
   'steady flashing blinking';
 
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
-}
-
-function matchesTerms(
-  { name, shape, keywords, color }: GuideEntry,
-  terms: readonly string[],
-): boolean {
-  const words = splitWords(
-    [name, shape, keywords, COLOR_KEYWORDS[color], GENERIC_KEYWORDS].join(' '),
-  );
-  return terms.every((term) => words.some((word) => word.startsWith(term) || `${word}s` === term));
+function getSearchText({ name, shape, keywords, color }: GuideEntry): string {
+  return [name, shape, keywords, COLOR_KEYWORDS[color], GENERIC_KEYWORDS].join(' ');
 }
 
 export function findWarningLight(id: string): GuideEntry | undefined {
@@ -46,8 +37,6 @@ export function findWarningLight(id: string): GuideEntry | undefined {
 
 /** Returns the lights of `powertrain` that match every word of `query`; all for a blank query. */
 export function searchWarningLights(powertrain: Powertrain, query: string): GuideEntry[] {
-  const terms = splitWords(query);
-  return GUIDE_ENTRIES.filter(
-    (entry) => entry.powertrains.includes(powertrain) && matchesTerms(entry, terms),
-  );
+  const entries = GUIDE_ENTRIES.filter((entry) => entry.powertrains.includes(powertrain));
+  return findMatches(createSearchIndex(entries, getSearchText), query);
 }
