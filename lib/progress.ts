@@ -8,6 +8,8 @@ export interface Progress {
   totalCount: number;
 }
 
+/** For work whose size is not known yet. */
+export const INITIAL_PROGRESS: Progress = { step: 'records', completedCount: 0, totalCount: 1 };
 export const COMMIT_PROGRESS: Progress = { step: 'commit', completedCount: 1, totalCount: 1 };
 
 /** Called after each unit of work. It rejects to cancel the work. */

@@ -1,7 +1,7 @@
 import { getToday } from '@lib/domain/calendarDate';
 import { COLLECTION_NAMES, EMPTY_RECORD_SET } from '@lib/domain/records/collections';
 import { createFileName } from '@lib/format/fileName';
-import type { ProgressReporter } from '@lib/progress';
+import { COMMIT_PROGRESS, type ProgressReporter } from '@lib/progress';
 import type { ExportData } from '@lib/storage/backup/exportFormat';
 import { type BackupZipResult, writeBackupZip } from '@lib/storage/backup/writeBackupZip';
 import { writeExportJson } from '@lib/storage/backup/writeExportJson';
@@ -37,8 +37,12 @@ export async function shareExport(
 ): Promise<ExportData> {
   const data = await readExportData(runtime);
   const name = createFileName(['Milewright export', getToday()], 'json');
-  await runtime.services.fileSharer.shareStream({ name, mimeType: 'application/json' }, (write) =>
-    writeExportJson(data, write, reportProgress),
+  await runtime.services.fileSharer.shareStream(
+    { name, mimeType: 'application/json' },
+    async (writeChunk) => {
+      await writeExportJson(data, writeChunk, reportProgress);
+      await reportProgress(COMMIT_PROGRESS);
+    },
   );
   return data;
 }
@@ -59,7 +63,11 @@ export async function shareBackup(
 
   const zipResult = await fileSharer.shareStream(
     { name: fileName, mimeType: 'application/zip' },
-    (write) => writeBackupZip(data, mediaStore, write, reportProgress),
+    async (writeChunk) => {
+      const result = await writeBackupZip(data, mediaStore, writeChunk, reportProgress);
+      await reportProgress(COMMIT_PROGRESS);
+      return result;
+    },
   );
   // The file has been shared, so a failure to store its date must not report the backup as failed.
   await Promise.allSettled([updateSettings(runtime, { lastBackupDate: today })]);

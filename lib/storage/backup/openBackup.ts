@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 
 import { listPhotoIds } from '@lib/domain/records/collections';
 import { UserFacingError } from '@lib/errors';
-import type { ProgressReporter } from '@lib/progress';
+import { INITIAL_PROGRESS, type ProgressReporter } from '@lib/progress';
 import type { PickedFile } from '@lib/services/FilePicker';
 
 import { resolveBackupLayout } from './backupLayout';
@@ -31,10 +31,7 @@ async function openJson(file: PickedFile, reportProgress: ProgressReporter): Pro
 async function openZip(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
   const { jsonEntry, photoEntries } = resolveBackupLayout(await readZipDirectory(file));
 
-  // The number of records is unknown until the JSON is parsed.
-  const jsonBytes = await unpackZipEntry(file, jsonEntry, () =>
-    reportProgress({ step: 'records', completedCount: 0, totalCount: 1 }),
-  );
+  const jsonBytes = await unpackZipEntry(file, jsonEntry, () => reportProgress(INITIAL_PROGRESS));
   if (!jsonBytes) {
     throw new UserFacingError('The records in this backup are damaged. Copy or download it again.');
   }

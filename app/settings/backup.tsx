@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+
+import { BackupContents } from '@components/backup/BackupContents';
+import { BackupOutcomeNotices } from '@components/backup/BackupOutcomeNotices';
+import { LastBackupFigure } from '@components/backup/LastBackupFigure';
+import { useBackup } from '@components/backup/useBackup';
+import { Button } from '@components/ui/Button';
+import { Footnote } from '@components/ui/Footnote';
+import { ListRow } from '@components/ui/ListRow';
+import { RowGroup } from '@components/ui/RowGroup';
+import { StackScreen } from '@components/ui/screen/StackScreen';
+import { SectionHeader } from '@components/ui/SectionHeader';
+
+export default function BackupScreen() {
+  const { outcome, startBackup } = useBackup();
+  return (
+    <StackScreen
+      title="Back up"
+      footer={<Button label="Back up now" icon="tray-arrow-up" onPress={startBackup} />}
+    >
+      <LastBackupFigure />
+      <BackupOutcomeNotices outcome={outcome} />
+
+      <SectionHeader title="In one ZIP file" />
+      <BackupContents />
+      <Footnote icon="lock-open-outline">
+        Keep the file off this phone, such as in your cloud drive. It has no password, so anyone who
+        has it can read it.
+      </Footnote>
+
+      <SectionHeader title="On a new phone" />
+      <RowGroup>
+        <ListRow
+          icon="backup-restore"
+          tone="neutral"
+          title="Restore from a file"
+          detail="Works on iPhone and Android"
+          onPress={() => router.push('/settings/restore')}
+        />
+      </RowGroup>
+    </StackScreen>
+  );
+}
