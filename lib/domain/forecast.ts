@@ -32,6 +32,12 @@ export function calculateDailyDistance(entries: readonly OdometerEntry[]): numbe
   return (latest.value - baseline.value) / countDaysBetween(baseline.date, latest.date);
 }
 
+/** Returns the days that it takes to drive `distance`, or null when that is too far to estimate. */
+export function countDrivingDays(distance: number, dailyDistance: number): number | null {
+  const dayCount = Math.round(distance / dailyDistance);
+  return dayCount > MAX_FORECAST_DAYS ? null : dayCount;
+}
+
 /**
  * Returns the date on which the odometer should reach the item's distance limit, or null when
  * there is no such limit ahead or no basis for an estimate. It counts from the latest entry, so
@@ -45,6 +51,6 @@ export function forecastDueDate(
   if (!latest || !distanceLimit || distanceLimit.remainingDistance < 0) return null;
   const dailyDistance = calculateDailyDistance(entries);
   if (dailyDistance === null) return null;
-  const dayCount = Math.round(distanceLimit.remainingDistance / dailyDistance);
-  return dayCount > MAX_FORECAST_DAYS ? null : addCalendarDays(latest.date, dayCount);
+  const dayCount = countDrivingDays(distanceLimit.remainingDistance, dailyDistance);
+  return dayCount === null ? null : addCalendarDays(latest.date, dayCount);
 }
