@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, type ReactNode, use, useEffect } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { type Palette, palettes } from '@constants/theme';
@@ -33,6 +33,11 @@ export function AppearanceProvider({ appearance, children }: AppearanceProviderP
       {children}
     </PaletteContext>
   );
+}
+
+/** For content that is dark in both appearances, such as the camera. */
+export function DarkPaletteProvider({ children }: PropsWithChildren) {
+  return <PaletteContext value={palettes.dark}>{children}</PaletteContext>;
 }
 
 export function usePalette(): Palette {

@@ -9,4 +9,6 @@ export interface PhotoSource {
   pickFromLibrary(): Promise<string | null>;
   /** Re-encodes from pixels, which drops all metadata, GPS tags included. */
   encodeJpeg(uri: string, maxLongEdge: number): Promise<EncodedPhoto>;
+  /** Deletes a file that the camera, the picker or `encodeJpeg` created. Never throws. */
+  discardFile(uri: string): void;
 }
