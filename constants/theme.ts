@@ -22,8 +22,6 @@ export interface Palette {
   /** Backgrounds for `text.onFill`. */
   fill: Record<'accent' | 'danger' | 'toast' | 'translucent' | 'overPhoto', string>;
   chartBar: string;
-  /** Colors for categories. None is red or amber. */
-  chartSeries: readonly string[];
   tones: Record<Tone, ToneColors>;
 }
 
@@ -46,7 +44,6 @@ export const palettes: Record<'light' | 'dark', Palette> = {
     text: { primary: '#0a0a0a', supporting: '#4b5563', tertiary: '#666d7a', onFill: '#ffffff' },
     fill,
     chartBar: '#b8c6ff',
-    chartSeries: ['#345bff', '#0d9488', '#9333ea', '#38bdf8', '#858c99'],
     tones: {
       neutral: { text: '#4b5563', tint: '#f3f4f6', mark: '#858c99' },
       accent: { text: '#2a4be0', tint: '#e3e9ff', mark: '#345bff' },
@@ -65,7 +62,6 @@ export const palettes: Record<'light' | 'dark', Palette> = {
     text: { primary: '#ffffff', supporting: '#9ca3af', tertiary: '#8b93a3', onFill: '#ffffff' },
     fill,
     chartBar: '#1d2c6a',
-    chartSeries: ['#5b7bff', '#2dd4bf', '#c084fc', '#7dd3fc', '#646b80'],
     tones: {
       neutral: { text: '#9ca3af', tint: '#1a1d28', mark: '#646b80' },
       accent: { text: '#8ba2ff', tint: '#182148', mark: '#345bff' },

@@ -99,6 +99,7 @@ export function MonthList<Item extends DatedItem>({
       // A record added at the top must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}

@@ -7,8 +7,12 @@ import type { ToastRequest } from './Toast';
 export type SheetRenderer = (close: () => void) => ReactNode;
 
 export interface Overlays {
-  /** `render` returns a Sheet or a FormSheet. It opens above any sheet that is already open. */
-  openSheet: (render: SheetRenderer) => void;
+  /** Opens what `render` returns above any open sheet, and returns the function that closes it. */
+  openSheet: (render: SheetRenderer) => () => void;
+  /** Opens a sheet that closes when it calls `onAnswer`, and resolves to that answer. */
+  requestAnswer: <Answer>(
+    render: (onAnswer: (answer: Answer) => void) => ReactNode,
+  ) => Promise<Answer>;
   /** Resolves to false when the user cancels or dismisses the sheet. */
   confirm: (request: ConfirmRequest) => Promise<boolean>;
   /** Resolves to null when the user dismisses the sheet. */

@@ -20,9 +20,11 @@ export function OverlayHost({ children }: OverlayHostProps) {
   const overlays = useMemo<Overlays>(() => {
     function openSheet(render: SheetRenderer) {
       const id = uniqueId('sheet');
-      const element = render(() => setSheets((open) => open.filter((sheet) => sheet.id !== id)));
+      const close = () => setSheets((open) => open.filter((sheet) => sheet.id !== id));
+      const element = render(close);
       Keyboard.dismiss();
       setSheets((open) => [...open, { id, element }]);
+      return close;
     }
 
     function requestAnswer<Answer>(render: (onAnswer: (answer: Answer) => void) => ReactNode) {
@@ -38,6 +40,7 @@ export function OverlayHost({ children }: OverlayHostProps) {
 
     return {
       openSheet,
+      requestAnswer,
       showToast,
       confirm: (request) =>
         requestAnswer((onAnswer) => <ConfirmSheet {...request} onAnswer={onAnswer} />),
