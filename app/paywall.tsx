@@ -1,0 +1,8 @@
+import { AlreadyProScreen } from '@components/paywall/AlreadyProScreen';
+import { OfferScreen } from '@components/paywall/OfferScreen';
+import { usePaywallExit } from '@components/paywall/usePaywallExit';
+
+export default function PaywallScreen() {
+  const { isAlreadyPro, leavePaywall } = usePaywallExit();
+  return isAlreadyPro ? <AlreadyProScreen onContinue={leavePaywall} /> : <OfferScreen />;
+}

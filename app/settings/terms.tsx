@@ -1,0 +1,8 @@
+import { ProseScreen } from '@components/ui/screen/ProseScreen';
+import { getTerms } from '@constants/legal/terms';
+import { useServices } from '@context/ServicesContext';
+
+export default function TermsScreen() {
+  const { storeName } = useServices().billing;
+  return <ProseScreen title="Terms of use" {...getTerms(storeName)} />;
+}
