@@ -11,7 +11,9 @@ import { clearOpenTrip, finishRecording } from './trackingActions';
 const MAX_RESUME_DELAY_MS = 15 * 60_000;
 
 /** True when the app was killed between saving the trip and deleting its route. */
-async function isAlreadySaved(runtime: AppRuntime, { tripId, vehicleId }: OpenTrip) {
+async function isAlreadySaved(runtime: AppRuntime, openTrip: OpenTrip) {
+  const { tripId, vehicleId, measurement } = openTrip;
+  if (!measurement) return false;
   // The review can move the trip to any date.
   await loadTripYears(runtime, vehicleId, listTripYears(runtime.dataStore.getState(), vehicleId));
   return getRecords(runtime.dataStore.getState(), vehicleId).trips.some(({ id }) => id === tripId);

@@ -1,12 +1,8 @@
-import computeDestinationPoint from 'geolib/es/computeDestinationPoint';
-
 import type { LocationFix } from '@lib/domain/trackDistance';
 
-const ORIGIN = { latitude: 0, longitude: 10 };
-const BEARING_DEGREES = 90;
-const EQUATOR_RADIUS_METERS = 6_378_137;
+const EQUATOR_METERS_PER_DEGREE = 111_319.49;
 
-/** A fix on a straight road along the equator, where every earth model gives the same distance. */
+/** A fix on a straight road along the equator, where longitude is proportional to distance. */
 export function createFix(
   timestampMs: number,
   positionMeters: number,
@@ -14,7 +10,8 @@ export function createFix(
 ): LocationFix {
   return {
     timestampMs,
-    ...computeDestinationPoint(ORIGIN, positionMeters, BEARING_DEGREES, EQUATOR_RADIUS_METERS),
+    latitude: 0,
+    longitude: (positionMeters / EQUATOR_METERS_PER_DEGREE) % 180,
     accuracyMeters: 4,
     speedMetersPerSecond: 20,
     ...overrides,
