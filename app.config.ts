@@ -81,7 +81,12 @@ const config: ExpoConfig = {
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ACCENT_COLOR },
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#f8f9fa',
+        dark: { backgroundColor: '#050509' },
+      },
     ],
     [
       'expo-camera',

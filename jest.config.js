@@ -4,6 +4,8 @@ const { compilerOptions } = require('./tsconfig.json');
 
 // Without it, Google's libraries look for a metadata server on the network.
 process.env.METADATA_SERVER_DETECTION = 'none';
+// West of UTC, so that a date taken from a UTC instant is visibly wrong in the evening.
+process.env.TZ = 'America/Chicago';
 
 const ES_MODULE_PACKAGES = 'd3-|internmap|jose|firebase/|@firebase/|@shopify/flash-list';
 
@@ -14,7 +16,7 @@ const commonOptions = {
       `<rootDir>/${directory.replace('*', '$1')}`,
     ]),
   ),
-  modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
+  modulePathIgnorePatterns: ['<rootDir>/artifacts/', '<rootDir>/.cache/', 'functions/build/'],
 };
 
 const nodeOptions = {

@@ -1,4 +1,5 @@
 // Valid records with plain defaults. By default each belongs to the vehicle of buildVehicle().
+import sumBy from 'lodash/sumBy';
 import uniqueId from 'lodash/uniqueId';
 
 import type { CalendarDate } from '@lib/domain/calendarDate';
@@ -77,7 +78,7 @@ export function buildServiceRecord(fields: Partial<ServiceRecord> = {}): Service
     shop: 'Northside Auto',
     odometer: null,
     lineItems,
-    totalCents: lineItems.reduce((sum, item) => sum + item.amountCents, 0),
+    totalCents: sumBy(lineItems, (item) => item.amountCents ?? 0),
     photoId: null,
     source: 'manual',
     scheduleCodes: [],

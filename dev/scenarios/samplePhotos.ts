@@ -1,3 +1,4 @@
+import { createJpegDataUri, decodeJpegDataUri } from '../fakes/jpegDataUri';
 import base64ByName from './samplePhotos.json';
 
 /** The photos are small JPEG drawings. */
@@ -10,6 +11,5 @@ export function createSamplePhotoId(name: SamplePhotoName, suffix: string): stri
 /** Returns the photo that `photoId` names, or the dashboard for any other id. */
 export function getSamplePhotoBytes(photoId: string): Uint8Array {
   const entry = Object.entries(base64ByName).find(([name]) => photoId.startsWith(name));
-  const base64 = entry?.[1] ?? base64ByName.dashboard;
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return decodeJpegDataUri(createJpegDataUri(entry?.[1] ?? base64ByName.dashboard));
 }

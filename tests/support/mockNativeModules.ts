@@ -30,3 +30,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The real icon component loads its font asynchronously and then updates outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// Jest has no require.context.
+jest.mock('../../routeContext', () => ({
+  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `milewright://${path}`,
+  getLinkingURL: jest.fn(),
+}));
+
+// The preset's mock cannot deliver events.
+jest.mock('react-native/Libraries/AppState/AppState', () =>
+  jest.requireActual('react-native/Libraries/AppState/AppState'),
+);
