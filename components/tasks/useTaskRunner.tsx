@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import { useRef } from 'react';
 import { createStore } from 'zustand/vanilla';
 
@@ -34,17 +33,13 @@ export function useTaskRunner() {
 
     const controller = new AbortController();
     const progressStore = createStore(() => INITIAL_PROGRESS);
-    let closeSheet = noop;
-    openSheet((close) => {
-      closeSheet = close;
-      return (
-        <ProgressSheet
-          {...labels}
-          progressStore={progressStore}
-          onCancel={() => controller.abort()}
-        />
-      );
-    });
+    const closeSheet = openSheet(() => (
+      <ProgressSheet
+        {...labels}
+        progressStore={progressStore}
+        onCancel={() => controller.abort()}
+      />
+    ));
     try {
       const reportProgress = createProgressReporter(controller.signal, progressStore.setState);
       await reportProgress(INITIAL_PROGRESS);

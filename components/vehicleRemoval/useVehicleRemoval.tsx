@@ -10,20 +10,12 @@ import { VehicleRemovalSheet } from './VehicleRemovalSheet';
 /** The returned function asks for confirmation and resolves to true once the vehicle is deleted. */
 export function useVehicleRemoval(): (vehicle: Vehicle) => Promise<boolean> {
   const runtime = useRuntime();
-  const { openSheet, showToast } = useOverlays();
+  const { requestAnswer, showToast } = useOverlays();
 
   return async function requestRemoval(vehicle) {
-    const isConfirmed = await new Promise<boolean>((resolve) =>
-      openSheet((close) => (
-        <VehicleRemovalSheet
-          vehicle={vehicle}
-          onAnswer={(answer) => {
-            close();
-            resolve(answer);
-          }}
-        />
-      )),
-    );
+    const isConfirmed = await requestAnswer<boolean>((onAnswer) => (
+      <VehicleRemovalSheet vehicle={vehicle} onAnswer={onAnswer} />
+    ));
     if (!isConfirmed) return false;
 
     try {
