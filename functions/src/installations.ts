@@ -23,6 +23,10 @@ const UNAUTHENTICATED_CODES = new Set([
 ]);
 
 function rethrowAuthError(error: unknown): never {
+  // The Admin SDK passes on the JSON error of a token whose payload is corrupt.
+  if (error instanceof SyntaxError) {
+    throw new FunctionError('unauthenticated', 'The payload of the ID token is not JSON.');
+  }
   if (error instanceof FirebaseAuthError && UNAUTHENTICATED_CODES.has(error.code)) {
     throw new FunctionError('unauthenticated', `The ID token was rejected (${error.code}).`);
   }
