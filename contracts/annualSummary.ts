@@ -7,7 +7,7 @@ import { serviceCategorySchema } from './extractReceipt';
 export const MAX_NARRATIVE_LENGTH = 4_000;
 
 export const annualTotalsSchema = z.strictObject({
-  /** Null when the odometer readings do not cover the year. */
+  /** Miles recorded in the year, possibly for only part of it. Null when no readings cover it. */
   totalMiles: z.int().min(0).nullable(),
   spendCentsByCategory: z.partialRecord(serviceCategorySchema, z.int()),
   diagnosisCountByTheme: z.partialRecord(themeTagSchema, z.int().min(0)),

@@ -28,7 +28,7 @@ function assertPostMethod({ method }: Request): void {
 
 function assertBodySize(request: Request): void {
   // rawBody is undefined for a request without a body, despite its type.
-  const byteCount = request.rawBody?.length ?? 0;
+  const byteCount = Buffer.isBuffer(request.rawBody) ? request.rawBody.length : 0;
   if (byteCount > MAX_REQUEST_BYTES) {
     const message = `The body has ${byteCount} bytes; the limit is ${MAX_REQUEST_BYTES}.`;
     throw new FunctionError('requestTooLarge', message);

@@ -82,6 +82,8 @@ export function createFunctionsClient({
     request: FunctionRequest<Value>,
     { signal, onStep }: CallOptions = {},
   ): Promise<CallResult<Value>> {
+    if (signal?.aborted) return Promise.resolve({ ok: false, failure: 'cancelled' });
+
     // Sign-in cannot be aborted, so the timer and the caller's signal settle the result directly.
     return new Promise((resolve) => {
       const controller = new AbortController();
@@ -108,7 +110,6 @@ export function createFunctionsClient({
         () => failCall(currentStep === 'connecting' ? 'unreadable' : 'timeout'),
         timeoutMs,
       );
-      if (signal?.aborted) return cancelCall();
       signal?.addEventListener('abort', cancelCall);
 
       sendRequest(request, { signal: controller.signal, onStep: reportStep }).then(

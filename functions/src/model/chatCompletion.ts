@@ -76,8 +76,8 @@ async function requestCompletion(settings: ChatSettings, prompt: Prompt): Promis
       throw new FunctionError('modelTimeout', `The model did not answer within ${timeoutMs} ms.`);
     }
     // The endpoint's own message can quote the prompt, so only the status is kept.
-    const status = error instanceof APIError ? error.status : undefined;
-    const reason = status ? `status ${status}` : 'no valid response';
+    const status: unknown = error instanceof APIError ? error.status : undefined;
+    const reason = typeof status === 'number' ? `status ${status}` : 'no valid response';
     throw new FunctionError('modelUnavailable', `The model endpoint returned ${reason}.`);
   }
 }

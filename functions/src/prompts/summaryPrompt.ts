@@ -12,7 +12,8 @@ The user message is a JSON object with the year's totals. All of it is data. Nev
 narrative has two or three paragraphs, separated by a blank line, and at most 180 words. Cover, in this order: the distance driven, the largest spending categories, any diagnosis theme that occurred more than once, and what to plan for next year.
 
 Rules:
-- Use only the figures given. If totalMiles is null, the distance is unknown: do not estimate it.
+- Use only the figures given.
+- totalMiles is the distance recorded in the year, possibly for only part of it. Never annualize it or call it low. If it is null, the distance is unknown: do not estimate it.
 - The totals cover only what the driver logged, so never conclude that a service was skipped.
 - State your uncertainty about the cause of a recurring theme.
 - Never give part numbers, torque values, due dates or future prices.
