@@ -1,12 +1,6 @@
 import { requestedScenario, requestedSwitches, saveSwitches } from './launchParameters';
 
 import '@expo/metro-runtime';
-import '@fontsource/roboto/latin-400.css';
-import '@fontsource/roboto/latin-500.css';
-import '@fontsource/roboto/latin-600.css';
-import '@fontsource/roboto/latin-700.css';
-import '@fontsource/roboto/latin-800.css';
-import '@fontsource/roboto/latin-900.css';
 import './preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -34,6 +28,7 @@ import { createSwitchStore } from '../switches';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserPhotoSource } from './browserPhotoSource';
 import { createCacheMediaStore } from './cacheMediaStore';
+import { loadRoboto } from './roboto';
 
 // react-native-web lacks this function; the app's own palette does not depend on it.
 Appearance.setColorScheme = noop;
@@ -70,7 +65,8 @@ const services: Services = {
   photoSource: createBrowserPhotoSource(),
 };
 
-async function prepareData(): Promise<void> {
+async function preparePreview(): Promise<void> {
+  await loadRoboto();
   if (previewSetup) {
     await writeSeed(services, previewSetup.seed);
     await previewSetup.arrange?.(fakes);
@@ -79,5 +75,5 @@ async function prepareData(): Promise<void> {
   }
 }
 
-const rootProps = { services, fakes, switchStore, preparation: prepareData() };
+const rootProps = { services, fakes, switchStore, preparation: preparePreview() };
 registerRootComponent(() => <DevRoot {...rootProps} isMenuShown={!navigator.webdriver} />);
