@@ -52,3 +52,8 @@ export function listTripYears(state: DataState, vehicleId: string): number[] {
 export function listReferencedPhotoIds(state: DataState): string[] {
   return Object.values(state.recordsByVehicleId).flatMap(listPhotoIds);
 }
+
+/** Unreadable settings must not make a phone with records look like a new one. */
+export function needsOnboarding(state: DataState): boolean {
+  return !state.settings.hasAcceptedDisclaimer && state.unreadableNames.length === 0;
+}

@@ -1,0 +1,3 @@
+import { UnreadableDataScreen } from '@components/launch/UnreadableDataScreen';
+
+export default UnreadableDataScreen;

@@ -1,0 +1,13 @@
+import { useClockUpdates } from '@hooks/useClock';
+import { useReminderSync } from '@hooks/useReminderSync';
+import { useSubscriptionSync } from '@hooks/useSubscriptionSync';
+import { useTripRecovery } from '@hooks/useTripRecovery';
+
+/** A component of its own, so that these hooks do not rerender the navigator. */
+export function BackgroundEffects() {
+  useClockUpdates();
+  useSubscriptionSync();
+  useReminderSync();
+  useTripRecovery();
+  return null;
+}

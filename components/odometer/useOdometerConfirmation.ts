@@ -1,0 +1,77 @@
+import { useOverlays } from '@components/ui/overlay/OverlayContext';
+import { useRuntime } from '@context/RuntimeContext';
+import { useToday } from '@hooks/useClock';
+import type { CalendarDate } from '@lib/domain/calendarDate';
+import { convertToWholeUnits } from '@lib/domain/distance';
+import type { OdometerSource } from '@lib/domain/odometer';
+import type { OdometerConflict } from '@lib/domain/odometerConflict';
+import type { Odometer } from '@lib/domain/records/fields';
+import type { Vehicle } from '@lib/domain/records/vehicle';
+import { formatDistance } from '@lib/format/formatNumber';
+import { describeOdometerEntry } from '@lib/format/odometerText';
+import { checkOdometer } from '@stores/odometerActions';
+
+interface TypedOdometer {
+  date: CalendarDate;
+  /** In the vehicle's display unit. */
+  value: number;
+  /** The record being edited or replaced. */
+  previous?: { id: string; date: CalendarDate; odometer: Odometer | null };
+}
+
+const CONFLICT_PHRASES: Record<OdometerConflict['kind'], string> = {
+  belowPrevious: 'is lower',
+  aboveNext: 'is higher, on an earlier date',
+  implausibleIncrease: 'would mean more than 1,500 miles a day',
+};
+
+/**
+ * Returns a function that checks a typed odometer against its neighbours and asks the user about
+ * a conflict. It resolves to the odometer to store, or to false when the user goes back.
+ */
+export function useOdometerConfirmation(vehicle: Vehicle, source: OdometerSource) {
+  const runtime = useRuntime();
+  const today = useToday();
+  const { confirm, choose } = useOverlays();
+  const { unit } = vehicle;
+
+  async function resolveConflict(conflict: OdometerConflict, { date, value }: TypedOdometer) {
+    const valueText = formatDistance(value, unit);
+    const entryText = describeOdometerEntry(conflict.entry, unit, today);
+    const message = `${entryText} ${valueText} ${CONFLICT_PHRASES[conflict.kind]}.`;
+    const cancelLabel = 'Go back';
+
+    // Older trips are not always in memory, so a trip cannot carry a correction.
+    if (conflict.kind !== 'belowPrevious' || source === 'trips') {
+      const request = { title: 'Is that right?', message, confirmLabel: 'Yes, save it', cancelLabel };
+      return (await confirm(request)) ? 'keep' : null;
+    }
+    const title = 'Correct the odometer?';
+    const confirmLabel = `Correct it to ${valueText}`;
+    if (source === 'odometerReadings' || conflict.entry.date !== date) {
+      return (await confirm({ title, message, confirmLabel, cancelLabel })) ? 'correct' : null;
+    }
+    return choose<'correct' | 'keep'>({
+      title,
+      message,
+      options: [
+        { value: 'correct', label: confirmLabel, icon: 'pencil-outline' },
+        { value: 'keep', label: 'This was earlier today', icon: 'clock-outline' },
+      ],
+    });
+  }
+
+  return async (typed: TypedOdometer): Promise<Odometer | false> => {
+    const { date, value, previous } = typed;
+    // An untouched value keeps its stored unit and correction.
+    const isUntouched = previous?.odometer && convertToWholeUnits(previous.odometer, unit) === value;
+    const odometer = (isUntouched && previous.odometer) || { value, unit };
+    if (isUntouched && previous.date === date) return odometer;
+
+    const input = { source, date, value, replacedRecordId: previous?.id };
+    const conflict = await checkOdometer(runtime, vehicle, input);
+    const answer = conflict ? await resolveConflict(conflict, typed) : 'keep';
+    if (answer === null) return false;
+    return answer === 'correct' ? { ...odometer, correctedAt: new Date().toISOString() } : odometer;
+  };
+}

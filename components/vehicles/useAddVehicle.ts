@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+import { useCanAddVehicle } from '@hooks/usePlan';
+
+/** Returns a function that opens the vehicle form, by way of the Paywall where that is needed. */
+export function useAddVehicle(): () => void {
+  const canAddVehicle = useCanAddVehicle();
+  return () => router.push(canAddVehicle ? '/vehicles/add' : '/paywall?next=/vehicles/add');
+}
