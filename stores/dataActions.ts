@@ -4,9 +4,10 @@ import { DEFAULT_DOCUMENTS, type PortableSettings } from '@lib/domain/records/do
 import type { Vehicle } from '@lib/domain/records/vehicle';
 
 import { commitChange } from './commitChange';
-import { loadData, syncStorageStatus } from './loadData';
+import { loadData } from './loadData';
 import { removeOrphanedPhotos } from './photoFiles';
 import type { AppRuntime } from './runtime';
+import { discardUnreadableValues } from './unreadableDataActions';
 
 export interface PortableData {
   settings: PortableSettings;
@@ -46,27 +47,4 @@ export async function deleteAllData(runtime: AppRuntime): Promise<void> {
     },
   }));
   await discardUnreadableValues(runtime);
-}
-
-/** Shares the unreadable values as they are stored; null stands for one that the phone withholds. */
-export async function exportUnreadableValues(runtime: AppRuntime): Promise<void> {
-  const names = runtime.dataStore.getState().unreadableNames;
-  const values = await runtime.databaseMutex.runExclusive(() =>
-    runtime.database.readRawValues(names),
-  );
-  const entries = names.map((name, index) => ({ name, value: values[index] }));
-  await runtime.services.fileSharer.shareText({
-    name: 'milewright-unreadable-data.json',
-    mimeType: 'application/json',
-    text: JSON.stringify(entries, null, 2),
-  });
-}
-
-export async function discardUnreadableValues(runtime: AppRuntime): Promise<void> {
-  const { database, databaseMutex, dataStore } = runtime;
-  await databaseMutex.runExclusive(async () => {
-    await database.discardUnreadableValues();
-    dataStore.setState(syncStorageStatus(database, dataStore.getState()));
-  });
-  await removeOrphanedPhotos(runtime);
 }

@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import uniq from 'lodash/uniq';
 
 import { addCalendarDays, getYear } from '@lib/domain/calendarDate';
+import { FORECAST_WINDOW_DAYS } from '@lib/domain/forecast';
 import { findLatestOdometerDate } from '@lib/domain/odometer';
 import { COLLECTION_NAMES } from '@lib/domain/records/collections';
 import type { Database } from '@lib/storage/Database';
@@ -11,9 +12,6 @@ import { NewerFormatError } from '@lib/storage/revisionKeys';
 import { applyChange } from './applyChange';
 import { type DataState, getRecords, INITIAL_DATA_STATE, isTripYearLoaded } from './dataState';
 import type { AppRuntime } from './runtime';
-
-/** Trips hold odometer values, so those of this period before the latest value are always loaded. */
-export const RECENT_ODOMETER_DAYS = 90;
 
 /** Copies what the database knows about unloaded and unreadable values into `state`. */
 export function syncStorageStatus(database: Database, state: DataState): DataState {
@@ -48,10 +46,10 @@ function findRequiredTripYear(state: DataState, vehicleId: string): number | nul
   const newestTrip = records.trips[0];
   const odometerDate = findLatestOdometerDate(records);
   if (!newestTrip || !odometerDate || year >= getYear(newestTrip.date)) return year;
-  return year >= getYear(addCalendarDays(odometerDate, -RECENT_ODOMETER_DAYS)) ? year : null;
+  return year >= getYear(addCalendarDays(odometerDate, -FORECAST_WINDOW_DAYS)) ? year : null;
 }
 
-/** Loads years of trips until the current odometer cannot depend on an unloaded one. */
+/** Loads years of trips until neither the odometer nor the forecast can depend on an unloaded one. */
 export async function addRequiredTrips(database: Database, state: DataState): Promise<DataState> {
   const yearsByVehicleId = new Map(
     state.vehicles.map(({ id }) => [id, findRequiredTripYear(state, id)]),

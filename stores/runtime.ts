@@ -7,6 +7,7 @@ import { Database } from '@lib/storage/Database';
 import { type DataState, INITIAL_DATA_STATE } from './dataState';
 import { createDiagnosisStore } from './diagnosisStore';
 import { createPurchaseStore } from './purchaseStore';
+import { createReminderStore } from './reminderStore';
 import { createSummaryStore } from './summaryStore';
 import { createTrackingStore } from './trackingStore';
 
@@ -24,6 +25,7 @@ export function createRuntime(services: Services) {
     clockStore: createStore(() => ({ nowMs: Date.now() })),
     diagnosisStore: createDiagnosisStore(),
     purchaseStore: createPurchaseStore(),
+    reminderStore: createReminderStore(),
     summaryStore: createSummaryStore(),
     trackingStore: createTrackingStore(),
   };

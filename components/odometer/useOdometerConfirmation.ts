@@ -2,7 +2,7 @@ import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { useRuntime } from '@context/RuntimeContext';
 import { useToday } from '@hooks/useClock';
 import type { CalendarDate } from '@lib/domain/calendarDate';
-import { convertToWholeUnits } from '@lib/domain/distance';
+import { editDistance } from '@lib/domain/distance';
 import type { OdometerSource } from '@lib/domain/odometer';
 import type { OdometerConflict } from '@lib/domain/odometerConflict';
 import type { Odometer } from '@lib/domain/records/fields';
@@ -43,7 +43,12 @@ export function useOdometerConfirmation(vehicle: Vehicle, source: OdometerSource
 
     // Older trips are not always in memory, so a trip cannot carry a correction.
     if (conflict.kind !== 'belowPrevious' || source === 'trips') {
-      const request = { title: 'Is that right?', message, confirmLabel: 'Yes, save it', cancelLabel };
+      const request = {
+        title: 'Is that right?',
+        message,
+        confirmLabel: 'Yes, save it',
+        cancelLabel,
+      };
       return (await confirm(request)) ? 'keep' : null;
     }
     const title = 'Correct the odometer?';
@@ -63,10 +68,10 @@ export function useOdometerConfirmation(vehicle: Vehicle, source: OdometerSource
 
   return async (typed: TypedOdometer): Promise<Odometer | false> => {
     const { date, value, previous } = typed;
-    // An untouched value keeps its stored unit and correction.
-    const isUntouched = previous?.odometer && convertToWholeUnits(previous.odometer, unit) === value;
-    const odometer = (isUntouched && previous.odometer) || { value, unit };
-    if (isUntouched && previous.date === date) return odometer;
+    const stored = previous?.odometer;
+    const odometer = { ...stored, ...editDistance(stored, value, unit) };
+    const isUntouched = odometer.value === stored?.value && odometer.unit === stored.unit;
+    if (isUntouched && previous?.date === date) return odometer;
 
     const input = { source, date, value, replacedRecordId: previous?.id };
     const conflict = await checkOdometer(runtime, vehicle, input);

@@ -1,23 +1,21 @@
 import { type Href, router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { AiConsentRow } from '@components/settings/AiConsentRow';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { Screen } from '@components/ui/screen/Screen';
-import { SwitchRow } from '@components/ui/SwitchRow';
 import { useActionRunner } from '@components/ui/useActionRunner';
 import { spacing } from '@constants/theme';
 import { useRuntime } from '@context/RuntimeContext';
-import { useHasAiConsent } from '@hooks/usePlan';
-import { setAiConsent, updateSettings } from '@stores/settingsActions';
+import { updateSettings } from '@stores/settingsActions';
 
 export function PrivacyStep({ onBack }: { onBack: () => void }) {
   const runtime = useRuntime();
   const runAction = useActionRunner();
-  const hasConsent = useHasAiConsent();
   const { providerName } = runtime.services.aiClient;
 
   async function finishOnboarding(nextHref: Href) {
@@ -28,7 +26,14 @@ export function PrivacyStep({ onBack }: { onBack: () => void }) {
   return (
     <Screen
       header={
-        <IconButton label="Back" icon="chevron-left" size={30} tone="accent" onPress={onBack} style={styles.back} />
+        <IconButton
+          label="Back"
+          icon="chevron-left"
+          size={30}
+          tone="accent"
+          onPress={onBack}
+          style={styles.back}
+        />
       }
       footer={
         <>
@@ -51,17 +56,11 @@ export function PrivacyStep({ onBack }: { onBack: () => void }) {
         </AppText>
       </View>
       <RowGroup>
-        <SwitchRow
-          icon="creation-outline"
-          title="AI access"
-          detail="For photo diagnosis and receipt scanning"
-          value={hasConsent}
-          onChange={(isGranted) => void runAction(setAiConsent(runtime, isGranted))}
-        />
+        <AiConsentRow />
         <AppText tone="supporting" style={styles.disclosure}>
-          When you ask for an answer, your photo, your note and the vehicle&apos;s make, model, year,
-          powertrain and mileage go to {providerName}. Everything else works with this off, and you
-          can change it in Settings.
+          When you ask for an answer, your photo, your note and the vehicle&apos;s make, model,
+          year, powertrain and mileage go to {providerName}. Everything else works with this off,
+          and you can change it in Settings.
         </AppText>
       </RowGroup>
       <RowGroup>

@@ -42,5 +42,10 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs, paddingVertical: spacing.xl },
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.xl,
+  },
 });

@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 
 import { StackScreen } from '@components/ui/screen/StackScreen';
-import { useActiveVehicle } from '@hooks/useData';
+import { useActiveVehicle, useVehicleById } from '@hooks/useData';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 
 import { NoVehicleState } from './NoVehicleState';
@@ -22,7 +22,10 @@ export function ActiveVehicleRoute({
   isTab = false,
   children,
 }: ActiveVehicleRouteProps) {
-  const vehicle = useActiveVehicle();
+  const activeVehicle = useActiveVehicle();
+  // A reminder can switch vehicles under an open form, which must still save to its own.
+  const [initialVehicleId] = useState(activeVehicle?.id);
+  const vehicle = useVehicleById(isTab ? undefined : initialVehicleId) ?? activeVehicle;
   if (vehicle) return <Fragment key={vehicle.id}>{children(vehicle)}</Fragment>;
 
   const EmptyScreen = isTab ? VehicleTabScreen : StackScreen;

@@ -1,4 +1,5 @@
 import { UnreadableDataNotice } from '@components/launch/UnreadableDataNotice';
+import { TrackingBanner } from '@components/tracking/TrackingBanner';
 import { TabScreen, type TabScreenProps } from '@components/ui/screen/TabScreen';
 import { useActiveVehicle } from '@hooks/useData';
 
@@ -14,6 +15,7 @@ export function VehicleTabScreen({ banner, ...props }: Omit<TabScreenProps, 'tra
       banner={
         <>
           <UnreadableDataNotice />
+          <TrackingBanner />
           {banner}
         </>
       }

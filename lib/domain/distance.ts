@@ -18,3 +18,13 @@ export function convertDistance(distance: Distance, unit: DistanceUnit): number 
 export function convertToWholeUnits(distance: Distance, unit: DistanceUnit): number {
   return Math.round(convertDistance(distance, unit));
 }
+
+/** Keeps `stored` as it is while `typedValue` is what a form showed for it, so units never drift. */
+export function editDistance(
+  stored: Distance | null | undefined,
+  typedValue: number,
+  unit: DistanceUnit,
+): Distance {
+  const isUntouched = stored && convertToWholeUnits(stored, unit) === typedValue;
+  return isUntouched ? stored : { value: typedValue, unit };
+}

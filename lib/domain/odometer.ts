@@ -5,6 +5,8 @@ import { convertToWholeUnits } from './distance';
 import type { RecordSet } from './records/collections';
 import type { BaseRecord, Odometer } from './records/fields';
 
+const MAX_FRESH_DAYS = 30;
+
 export type OdometerSource = 'odometerReadings' | 'serviceRecords' | 'completions' | 'trips';
 export type OdometerRecords = Pick<RecordSet, OdometerSource>;
 
@@ -97,4 +99,9 @@ export function estimateOdometer(entries: readonly OdometerEntry[], date: Calend
 
   const share = countDaysBetween(previous.date, date) / countDaysBetween(previous.date, next.date);
   return Math.round(previous.value + (next.value - previous.value) * share);
+}
+
+export function isOdometerStale(entries: readonly OdometerEntry[], today: CalendarDate): boolean {
+  const [latest] = entries;
+  return !latest || countDaysBetween(latest.date, today) > MAX_FRESH_DAYS;
 }

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { DistanceUnit } from '@contracts/common';
 
 import { addCalendarMonths, type CalendarDate, countDaysBetween } from './calendarDate';
-import { listCompletionEvents } from './completionEvents';
+import { type CompletionEvent, listCompletionEvents } from './completionEvents';
 import { convertDistance, convertToWholeUnits } from './distance';
 import { estimateOdometer, getCurrentOdometer, type OdometerEntry } from './odometer';
 import type { RecordSet } from './records/collections';
@@ -34,10 +34,15 @@ export interface TimeLimit extends Urgency {
   remainingDays: number;
 }
 
+export interface Occasion {
+  date: CalendarDate;
+  odometer: number | null;
+}
+
 /** What is derived for one item. Distances are in whole display units. */
 export interface ScheduleState extends Urgency {
   item: ScheduleItem;
-  lastDone: { date: CalendarDate; odometer: number | null } | null;
+  lastDone: Occasion | null;
   distanceLimit: DistanceLimit | null;
   timeLimit: TimeLimit | null;
   /** The limit that sets the status. */
@@ -95,11 +100,12 @@ function deriveTimeLimit(start: CalendarDate, monthCount: number, today: Calenda
   };
 }
 
-function findLastDone(item: ScheduleItem, input: ScheduleInput): ScheduleState['lastDone'] {
-  const [event] = listCompletionEvents(input.records, item.code);
-  if (!event) return null;
-  // A superseded odometer has no entry, so it counts as unknown.
-  const entry = input.odometerEntries.find(
+/** A superseded odometer has no entry, so it counts as unknown. */
+export function resolveOccasion(
+  event: CompletionEvent,
+  entries: readonly OdometerEntry[],
+): Occasion {
+  const entry = entries.find(
     ({ source, recordId }) => source === event.source && recordId === event.recordId,
   );
   return { date: event.date, odometer: entry?.value ?? null };
@@ -113,7 +119,8 @@ function wasOlderThanInterval(vehicle: Vehicle, item: ScheduleItem): boolean {
 
 export function deriveScheduleState(item: ScheduleItem, input: ScheduleInput): ScheduleState {
   const { vehicle, odometerEntries, today } = input;
-  const lastDone = findLastDone(item, input);
+  const [lastEvent] = listCompletionEvents(input.records, item.code);
+  const lastDone = lastEvent ? resolveOccasion(lastEvent, odometerEntries) : null;
   const startDate = lastDone?.date ?? item.date;
   const odometer = {
     start: lastDone?.odometer ?? estimateOdometer(odometerEntries, startDate),

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { MAX_INTERVAL_MONTHS } from '@constants/limits';
+import { type DistanceUnit, MAX_ODOMETER } from '@contracts/common';
+import { convertToWholeUnits } from '@lib/domain/distance';
+import type { Interval } from '@lib/domain/scheduleItems';
+
+import { allowBlank, createTextField, createWholeNumberField, requireField } from './fieldSchemas';
+import { formatWholeNumberInput } from './formatNumber';
+
+export const scheduleItemFormSchema = z
+  .object({
+    title: requireField(createTextField(), 'Enter a name.'),
+    distance: allowBlank(createWholeNumberField(1, MAX_ODOMETER)),
+    months: allowBlank(createWholeNumberField(1, MAX_INTERVAL_MONTHS)),
+  })
+  .refine(({ distance, months }) => distance !== null || months !== null, {
+    path: ['distance'],
+    error: 'Enter a distance, a time or both.',
+  });
+
+export function formatIntervalFields(interval: Interval | undefined, unit: DistanceUnit) {
+  const distance = interval?.intervalDistance;
+  return {
+    distance: formatWholeNumberInput(distance ? convertToWholeUnits(distance, unit) : null),
+    months: formatWholeNumberInput(interval?.intervalMonths ?? null),
+  };
+}
