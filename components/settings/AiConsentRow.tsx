@@ -1,4 +1,4 @@
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { SwitchRow } from '@components/ui/SwitchRow';
 import { useRuntime } from '@context/RuntimeContext';
 import { useHasAiConsent } from '@hooks/usePlan';
@@ -13,7 +13,7 @@ export function AiConsentRow() {
       detail={`Sends what you submit to ${runtime.services.aiClient.providerName}`}
       icon="creation-outline"
       value={useHasAiConsent()}
-      onChange={(isGranted) => runAction(() => setAiConsent(runtime, isGranted))}
+      onChange={(isGranted) => void runAction(setAiConsent(runtime, isGranted))}
     />
   );
 }

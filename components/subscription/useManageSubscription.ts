@@ -1,11 +1,8 @@
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useServices } from '@context/ServicesContext';
 
 export function useManageSubscription(): () => void {
   const { billing } = useServices();
   const runAction = useActionRunner();
-  return () =>
-    runAction(() => billing.openManagementPage(), {
-      failureMessage: `Couldn't open ${billing.storeName}.`,
-    });
+  return () => void runAction(billing.openManagementPage(), `Couldn't open ${billing.storeName}.`);
 }

@@ -1,0 +1,34 @@
+import { Button } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { StackScreen } from '@components/ui/screen/StackScreen';
+import { FreePlanNotice } from '@components/vehicleList/FreePlanNotice';
+import { ManagedVehicle } from '@components/vehicleList/ManagedVehicle';
+import { useAddVehicle } from '@components/vehicles/useAddVehicle';
+import { useActiveVehicle, useData } from '@hooks/useData';
+
+export default function VehiclesScreen() {
+  const vehicles = useData((state) => state.vehicles);
+  const activeVehicle = useActiveVehicle();
+  const addAction = { label: 'Add vehicle', icon: 'plus', onPress: useAddVehicle() } as const;
+
+  if (!activeVehicle) {
+    return (
+      <StackScreen title="Vehicles">
+        <EmptyState
+          icon="car-outline"
+          title="No vehicles yet"
+          message="Add one to get its service schedule."
+          action={addAction}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen title="Vehicles" footer={<Button {...addAction} />}>
+      <FreePlanNotice />
+      {vehicles.map((vehicle) => (
+        <ManagedVehicle key={vehicle.id} vehicle={vehicle} isActive={vehicle === activeVehicle} />
+      ))}
+    </StackScreen>
+  );
+}

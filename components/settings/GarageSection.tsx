@@ -1,0 +1,41 @@
+import { useToday } from '@hooks/useClock';
+import { useData } from '@hooks/useData';
+import { getRateOnDate } from '@lib/domain/mileageRate';
+import { getShortName } from '@lib/domain/vehicle';
+import { formatRate } from '@lib/format/formatTrip';
+import { joinDetails } from '@lib/format/joinDetails';
+
+import { LinkRow } from './LinkRow';
+import { SettingsSection } from './SettingsSection';
+
+export function GarageSection() {
+  const vehicles = useData((state) => state.vehicles);
+  const { areRemindersEnabled, rateOverridesByYear } = useData((state) => state.settings);
+  const { rateCentsPerMile, isRateProvisional } = getRateOnDate(useToday(), rateOverridesByYear);
+
+  return (
+    <SettingsSection title="Garage">
+      <LinkRow
+        href="/vehicles"
+        icon="car-multiple"
+        title="Vehicles"
+        detail={vehicles.map(getShortName).join(', ') || 'None yet'}
+      />
+      <LinkRow
+        href="/settings/reminders"
+        icon="bell-outline"
+        title="Reminders"
+        detail={areRemindersEnabled ? 'On' : 'Off'}
+      />
+      <LinkRow
+        href="/settings/mileage-rates"
+        icon="cash-multiple"
+        title="Mileage rates"
+        detail={joinDetails(
+          `${formatRate(rateCentsPerMile)} a mile`,
+          isRateProvisional && 'Provisional',
+        )}
+      />
+    </SettingsSection>
+  );
+}
