@@ -162,7 +162,7 @@ describe('Delete all data', () => {
 
   it('returns to onboarding', async () => {
     await deleteAllData();
-    expect(screen.getByText('Get started')).toBeOnTheScreen();
+    expect(screen.getByText('I understand, continue')).toBeOnTheScreen();
   });
 });
 
