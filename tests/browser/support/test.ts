@@ -17,6 +17,8 @@ export const test = baseTest.extend({
         problems.push(message.text());
       }
     });
+    // Fast Refresh would react to the saved screenshots, and draw its badge on the next one.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);
     expect(problems, 'console output').toEqual([]);
   },
