@@ -1,13 +1,13 @@
+import type { AiFailure } from '@lib/domain/aiFailure';
 import { getToday } from '@lib/domain/calendarDate';
 import { getRemainingQuota, hasPro, isVehicleReadOnly, type QuotaName } from '@lib/domain/plan';
 import type { AiClient } from '@lib/services/AiClient';
-import type { CallFailure, CallResult } from '@lib/services/functionCall';
+import type { CallResult } from '@lib/services/functionCall';
 
 import type { AppRuntime } from './runtime';
 import { hasAiConsent } from './settingsActions';
 
-type AiRefusal = 'consentOff' | 'quotaUsed' | 'readOnly';
-export type AiFailure = CallFailure | AiRefusal;
+export type { AiFailure };
 export type AiResult<Value> = { ok: true; value: Value } | { ok: false; failure: AiFailure };
 
 interface AiRequestScope {

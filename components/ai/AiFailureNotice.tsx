@@ -1,7 +1,7 @@
 import type { Action } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import type { IconName } from '@constants/icons';
-import type { AiFailure } from '@stores/aiRequest';
+import type { AiFailure } from '@lib/domain/aiFailure';
 
 interface AiFailureNoticeProps {
   failure: AiFailure;
@@ -51,6 +51,11 @@ const FAILURE_TEXTS: Record<ShownFailure, { icon: IconName; title: string; messa
     icon: 'lock-outline',
     title: 'No free uses left this month',
     message: 'They reset on the 1st. Pro has no limit.',
+  },
+  notSaved: {
+    icon: 'content-save-alert-outline',
+    title: "Couldn't save the answer",
+    message: 'Free up some space on your phone, then try again. It was not counted.',
   },
   readOnly: {
     icon: 'lock-outline',

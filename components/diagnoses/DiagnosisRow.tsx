@@ -5,11 +5,8 @@ import { ListRow } from '@components/ui/ListRow';
 import { SEVERITY_BADGES, THEME_ICONS } from '@constants/diagnoses';
 import type { DistanceUnit } from '@contracts/common';
 import { useToday } from '@hooks/useClock';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { Diagnosis } from '@lib/domain/records/aiResults';
-import { formatDate } from '@lib/format/formatDate';
-import { formatDistance } from '@lib/format/formatNumber';
-import { joinDetails } from '@lib/format/joinDetails';
+import { formatDiagnosisDetails } from '@lib/format/formatDiagnosis';
 
 interface DiagnosisRowProps {
   diagnosis: Diagnosis;
@@ -19,13 +16,12 @@ interface DiagnosisRowProps {
 export function DiagnosisRow({ diagnosis, unit }: DiagnosisRowProps) {
   const today = useToday();
   const { label, tone } = SEVERITY_BADGES[diagnosis.severity];
-  const odometer = convertToWholeUnits(diagnosis.odometerAtTime, unit);
   return (
     <ListRow
       icon={THEME_ICONS[diagnosis.themeTags[0] ?? 'other']}
       tone={tone}
       title={diagnosis.title}
-      detail={joinDetails(formatDate(diagnosis.date, today), formatDistance(odometer, unit))}
+      detail={formatDiagnosisDetails(diagnosis, unit, today)}
       trailing={<Badge label={label} tone={tone} />}
       onPress={() => router.push(`/diagnoses/${diagnosis.id}`)}
     />

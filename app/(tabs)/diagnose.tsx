@@ -1,0 +1,50 @@
+import { DiagnosisDraft } from '@components/diagnoses/DiagnosisDraft';
+import { DiagnosisProgress } from '@components/diagnoses/DiagnosisProgress';
+import { DiagnosisSubmitBar } from '@components/diagnoses/DiagnosisSubmitBar';
+import { WarningLightGuideLink } from '@components/diagnoses/WarningLightGuideLink';
+import { NoVehicleState } from '@components/vehicles/NoVehicleState';
+import { ReadOnlyNotice } from '@components/vehicles/ReadOnlyNotice';
+import { VehicleTabScreen } from '@components/vehicles/VehicleTabScreen';
+import { useActiveVehicle } from '@hooks/useData';
+import { useDiagnosisState } from '@hooks/useDiagnosisState';
+import { useIsReadOnly } from '@hooks/usePlan';
+import type { Vehicle } from '@lib/domain/records/vehicle';
+
+const TITLE = 'Diagnose';
+
+function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
+  const pending = useDiagnosisState((state) => state.pending);
+  const isReadOnly = useIsReadOnly(vehicle.id);
+
+  // The keys reset the scroll position, so that progress and a failure appear in view.
+  if (pending) {
+    return (
+      <VehicleTabScreen key="progress" title={TITLE}>
+        <DiagnosisProgress pending={pending} />
+      </VehicleTabScreen>
+    );
+  }
+  if (isReadOnly) {
+    return (
+      <VehicleTabScreen key="readOnly" title={TITLE}>
+        <ReadOnlyNotice vehicle={vehicle} />
+        <WarningLightGuideLink />
+      </VehicleTabScreen>
+    );
+  }
+  return (
+    <VehicleTabScreen key="draft" title={TITLE} footer={<DiagnosisSubmitBar vehicle={vehicle} />}>
+      <DiagnosisDraft vehicle={vehicle} />
+    </VehicleTabScreen>
+  );
+}
+
+export default function DiagnoseScreen() {
+  const vehicle = useActiveVehicle();
+  if (vehicle) return <VehicleDiagnose vehicle={vehicle} />;
+  return (
+    <VehicleTabScreen title={TITLE}>
+      <NoVehicleState />
+    </VehicleTabScreen>
+  );
+}
