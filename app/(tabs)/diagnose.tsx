@@ -2,10 +2,9 @@ import { DiagnosisDraft } from '@components/diagnoses/DiagnosisDraft';
 import { DiagnosisProgress } from '@components/diagnoses/DiagnosisProgress';
 import { DiagnosisSubmitBar } from '@components/diagnoses/DiagnosisSubmitBar';
 import { WarningLightGuideLink } from '@components/diagnoses/WarningLightGuideLink';
-import { NoVehicleState } from '@components/vehicles/NoVehicleState';
+import { ActiveVehicleRoute } from '@components/vehicles/ActiveVehicleRoute';
 import { ReadOnlyNotice } from '@components/vehicles/ReadOnlyNotice';
 import { VehicleTabScreen } from '@components/vehicles/VehicleTabScreen';
-import { useActiveVehicle } from '@hooks/useData';
 import { useDiagnosisState } from '@hooks/useDiagnosisState';
 import { useIsReadOnly } from '@hooks/usePlan';
 import type { Vehicle } from '@lib/domain/records/vehicle';
@@ -27,7 +26,7 @@ function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
   if (isReadOnly) {
     return (
       <VehicleTabScreen key="readOnly" title={TITLE}>
-        <ReadOnlyNotice vehicle={vehicle} />
+        <ReadOnlyNotice vehicleId={vehicle.id} />
         <WarningLightGuideLink />
       </VehicleTabScreen>
     );
@@ -40,11 +39,13 @@ function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
 }
 
 export default function DiagnoseScreen() {
-  const vehicle = useActiveVehicle();
-  if (vehicle) return <VehicleDiagnose vehicle={vehicle} />;
   return (
-    <VehicleTabScreen title={TITLE}>
-      <NoVehicleState />
-    </VehicleTabScreen>
+    <ActiveVehicleRoute
+      isTab
+      title={TITLE}
+      emptyMessage="Each diagnosis is tailored to your vehicle and its powertrain."
+    >
+      {(vehicle) => <VehicleDiagnose vehicle={vehicle} />}
+    </ActiveVehicleRoute>
   );
 }
