@@ -4,7 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { TextField, type TextFieldProps } from '../TextField';
 import { useFormField } from './useFormField';
 
-const KEYBOARD_TYPES = {
+export const KEYBOARD_TYPES = {
   text: 'default',
   whole: 'number-pad',
   decimal: 'decimal-pad',
@@ -19,7 +19,7 @@ interface FormTextFieldProps extends Omit<TextFieldProps, 'value' | 'error' | 'f
   isLast?: boolean;
 }
 
-const NEXT_FIELD_PROPS: TextInputProps = {
+export const NEXT_FIELD_PROPS: TextInputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
