@@ -35,8 +35,9 @@ async function encodeReceipts(
     await reportProgress({ step: 'photos', completedCount: index, totalCount: records.length });
     const uri = record.photoId && (await services.mediaStore.get(record.photoId));
     if (!uri) continue;
-    const { base64 } = await services.photoSource.encodeJpeg(uri, RECEIPT_LONG_EDGE);
-    receipts.push({ record, jpegBase64: base64 });
+    const photo = await services.photoSource.encodeJpeg(uri, RECEIPT_LONG_EDGE);
+    services.photoSource.discardFile(photo.uri);
+    receipts.push({ record, jpegBase64: photo.base64 });
   }
   return receipts;
 }

@@ -4,7 +4,12 @@ import { MAX_EXPORT_JSON_BYTES } from '@constants/backupLimits';
 import { DEFAULT_DOCUMENTS } from '@lib/domain/records/documents';
 import { ignoreProgress } from '@lib/progress';
 
-import { buildServiceRecord, buildTrip, buildVehicle } from '../../../dev/builders';
+import {
+  buildScheduleItem,
+  buildServiceRecord,
+  buildTrip,
+  buildVehicle,
+} from '../../../dev/builders';
 import {
   buildExportData,
   createJsonBytes,
@@ -124,6 +129,11 @@ describe('bad input', () => {
       'an invalid field',
       (json) => (json.trips[1].distance = -5),
       'Trip 2 has an invalid "distance": -5',
+    ],
+    [
+      'a record that breaks a rule of its own',
+      (json) => json.scheduleItems.push(buildScheduleItem({ intervalMonths: null })),
+      'Schedule item 1 is invalid. No interval is set.',
     ],
     [
       'an invalid setting',

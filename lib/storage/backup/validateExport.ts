@@ -31,6 +31,16 @@ const headerSchema = z.object({
 
 const listsSchema = z.looseRecord(z.enum(['vehicles', ...COLLECTION_NAMES]), z.array(z.unknown()));
 
+function describeFault(input: unknown, { issues: [issue] }: z.ZodError): string {
+  if (!issue?.path.length) {
+    return issue?.code === 'custom' ? `is invalid. ${issue.message}.` : "isn't a record.";
+  }
+  const field = issue.path.join('.');
+  const value: unknown = get(input, issue.path);
+  if (value === undefined) return `has no "${field}".`;
+  return `has an invalid "${field}": ${truncate(JSON.stringify(value))}`;
+}
+
 /** `describeSubject` is a function because formatting a label for every valid row is slow. */
 function parseValue<Value>(
   schema: z.ZodType<Value>,
@@ -40,14 +50,7 @@ function parseValue<Value>(
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const path = result.error.issues[0]?.path ?? [];
-  if (path.length === 0) throw new UserFacingError(`${describeSubject()} isn't a record.`);
-  const value: unknown = get(input, path);
-  throw new UserFacingError(
-    value === undefined
-      ? `${describeSubject()} has no "${path.join('.')}".`
-      : `${describeSubject()} has an invalid "${path.join('.')}": ${truncate(JSON.stringify(value))}`,
-  );
+  throw new UserFacingError(`${describeSubject()} ${describeFault(input, result.error)}`);
 }
 
 /** "Trip 12". */
