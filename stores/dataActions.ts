@@ -47,4 +47,5 @@ export async function deleteAllData(runtime: AppRuntime): Promise<void> {
     },
   }));
   await discardUnreadableValues(runtime);
+  await runtime.services.fileSharer.removeTemporaryFiles();
 }

@@ -1,7 +1,7 @@
 import { ListRow } from '@components/ui/ListRow';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { RowGroup } from '@components/ui/RowGroup';
-import { useActionRunner } from '@components/ui/useActionRunner';
+import { useActionRunner } from '@components/ui/overlay/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import { useRecords } from '@hooks/useData';
 import type { ScheduleItem } from '@lib/domain/records/maintenance';
@@ -37,7 +37,8 @@ export function ServiceRecordLink({
       })),
     });
     const record = records.find(({ id }) => id === recordId);
-    if (!record || !(await runAction(linkServiceRecord(runtime, item, record)))) return;
+    if (!record) return;
+    await linkServiceRecord(runtime, item, record);
     onLinked();
     showToast({ message: 'Marked done' });
   }
@@ -48,7 +49,7 @@ export function ServiceRecordLink({
         icon="link-variant"
         title="Link a service record"
         detail="Uses its date and odometer"
-        onPress={() => void chooseAndLink()}
+        onPress={() => runAction(chooseAndLink)}
       />
     </RowGroup>
   );
