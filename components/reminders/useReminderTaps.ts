@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@context/ServicesContext';
+
+import { useOpenReminderTarget } from './useOpenReminderTarget';
+
+/** Follows taps on notifications, including the one that launched the app. */
+export function useReminderTaps(): void {
+  const { notifier } = useServices();
+  const onTap = useEffectEvent(useOpenReminderTarget());
+  useEffect(() => notifier.subscribeToTaps((target) => void onTap(target)), [notifier]);
+}
