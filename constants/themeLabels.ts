@@ -1,0 +1,25 @@
+import type { ThemeTag } from '@contracts/diagnose';
+
+export const THEME_LABELS: Record<ThemeTag, string> = {
+  engine: 'Engine',
+  oil: 'Oil',
+  cooling: 'Cooling',
+  transmission: 'Transmission',
+  exhaust: 'Exhaust',
+  fuel: 'Fuel',
+  brakes: 'Brakes',
+  tires: 'Tires',
+  steering: 'Steering and suspension',
+  battery12v: '12V battery',
+  highVoltage: 'High-voltage system',
+  charging: 'Charging',
+  hydrogen: 'Hydrogen system',
+  electrical: 'Electrical',
+  lights: 'Lights',
+  climate: 'Heat and A/C',
+  safety: 'Safety systems',
+  leak: 'Leaks',
+  body: 'Body',
+  software: 'Software',
+  other: 'Other',
+};
