@@ -22,7 +22,7 @@ export type TripFields = Pick<
 
 export type TripKind = 'business' | 'commute' | 'personal';
 
-export function getTripKind({ isBusiness, isCommute }: Trip): TripKind {
+export function getTripKind({ isBusiness, isCommute }: TripFields): TripKind {
   if (isBusiness) return 'business';
   return isCommute ? 'commute' : 'personal';
 }
@@ -62,21 +62,6 @@ export function calculateBusinessTotals(
     deductionCents: sumBy(businessTrips, (trip) => trip.deductionCents),
     parkingAndTollsCents: sumBy(businessTrips, (trip) => trip.parkingAndTollsCents ?? 0),
   };
-}
-
-/** Returns up to `count` distinct values of `field`, in the order of `trips`. */
-export function listRecentValues(
-  trips: readonly Trip[],
-  field: 'purpose' | 'destination',
-  count: number,
-): string[] {
-  const values = new Set<string>();
-  for (const trip of trips) {
-    if (values.size === count) break;
-    const value = trip[field];
-    if (value !== null) values.add(value);
-  }
-  return [...values];
 }
 
 export function filterTripsByYear(trips: readonly Trip[], year: number): Trip[] {

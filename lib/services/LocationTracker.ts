@@ -1,7 +1,8 @@
 import type { LocationFix } from '@lib/domain/trackDistance';
 
-/** A reason why the phone cannot measure a drive. */
-export type LocationProblem = 'denied' | 'approximate' | 'servicesOff';
+/** The reasons why the phone cannot measure a drive. */
+export const LOCATION_PROBLEMS = ['denied', 'approximate', 'servicesOff'] as const;
+export type LocationProblem = (typeof LOCATION_PROBLEMS)[number];
 
 export type LocationAccess = 'granted' | 'undetermined' | LocationProblem;
 

@@ -6,7 +6,12 @@ import { calculateBusinessTotals, getTripDistance, getTripKind } from '@lib/doma
 
 import { formatDate, formatMonthAndDay, formatMonthName } from '../formatDate';
 import { formatCents, formatNumber } from '../formatNumber';
-import { formatMissingDetails, formatRate, TRIP_KIND_LABELS } from '../formatTrip';
+import {
+  formatMissingDetails,
+  formatOdometerRange,
+  formatRate,
+  TRIP_KIND_LABELS,
+} from '../formatTrip';
 import { joinDetails } from '../joinDetails';
 import { html } from '../reportHtml';
 
@@ -24,12 +29,10 @@ const COLUMNS = [
 
 /** The app's notes on a trip, which are printed apart from the user's own text. */
 function describeEvidence(trip: Trip): string {
-  const { startOdometer, endOdometer, unit } = trip;
+  const odometerRange = formatOdometerRange(trip, trip.unit);
   return joinDetails(
     formatMissingDetails(trip),
-    startOdometer !== null &&
-      endOdometer !== null &&
-      `Odometer ${formatNumber(startOdometer)} to ${formatNumber(endOdometer)} ${unit}`,
+    odometerRange !== null && `Odometer ${odometerRange}`,
     trip.source === 'gps' && 'GPS',
   );
 }
