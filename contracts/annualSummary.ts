@@ -4,7 +4,7 @@ import { MIN_MODEL_YEAR, vehicleDescriptionSchema } from './common';
 import { themeTagSchema } from './diagnose';
 import { serviceCategorySchema } from './extractReceipt';
 
-export const MAX_NARRATIVE_LENGTH = 4_000;
+const MAX_NARRATIVE_LENGTH = 4_000;
 
 export const annualTotalsSchema = z.strictObject({
   /** Miles recorded in the year, possibly for only part of it. Null when no readings cover it. */

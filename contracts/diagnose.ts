@@ -9,7 +9,7 @@ import {
 } from './common';
 
 export const MAX_NOTE_LENGTH = 120;
-export const MAX_PARAGRAPH_LENGTH = 2_000;
+const MAX_PARAGRAPH_LENGTH = 2_000;
 
 export const severitySchema = z.enum(['urgent', 'soon', 'informational']);
 export type Severity = z.infer<typeof severitySchema>;
