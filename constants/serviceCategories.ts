@@ -1,5 +1,7 @@
 import type { ServiceCategory } from '@contracts/extractReceipt';
 
+import type { IconName } from './icons';
+
 export const SERVICE_CATEGORY_LABELS: Record<ServiceCategory, string> = {
   oil: 'Oil',
   tires: 'Tires',
@@ -10,4 +12,16 @@ export const SERVICE_CATEGORY_LABELS: Record<ServiceCategory, string> = {
   inspection: 'Inspection',
   repair: 'Repair',
   other: 'Other',
+};
+
+export const SERVICE_CATEGORY_ICONS: Record<ServiceCategory, IconName> = {
+  oil: 'oil',
+  tires: 'tire',
+  brakes: 'car-brake-hold',
+  battery: 'car-battery',
+  fluids: 'water-outline',
+  filters: 'air-filter',
+  inspection: 'clipboard-check-outline',
+  repair: 'wrench-outline',
+  other: 'receipt-text-outline',
 };

@@ -27,16 +27,14 @@ export interface RangeTrend {
   end: RangePoint;
 }
 
-export function getEstimatedRange(reading: RangeReading, unit: DistanceUnit): number {
+type RangeEstimate = Pick<RangeReading, 'batteryPercent' | 'estimatedRange' | 'unit'>;
+
+export function getEstimatedRange(reading: RangeEstimate, unit: DistanceUnit): number {
   return convertDistance({ value: reading.estimatedRange, unit: reading.unit }, unit);
 }
 
-export function normalizeRange(estimatedRange: number, batteryPercent: number): number {
-  return (estimatedRange * 100) / batteryPercent;
-}
-
-export function calculateFullRange(reading: RangeReading, unit: DistanceUnit): number {
-  return normalizeRange(getEstimatedRange(reading, unit), reading.batteryPercent);
+export function calculateFullRange(reading: RangeEstimate, unit: DistanceUnit): number {
+  return (getEstimatedRange(reading, unit) * 100) / reading.batteryPercent;
 }
 
 /** Weighted least squares. Returns the line as a function of `epochDay`. */

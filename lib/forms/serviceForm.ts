@@ -23,6 +23,8 @@ import {
 import { formatCents } from '@lib/format/formatNumber';
 import { parseAmountCents } from '@lib/format/parseNumber';
 
+export const LINE_ITEM_LIMIT_MESSAGE = `A record can have up to ${MAX_LINE_ITEM_COUNT} line items.`;
+
 export interface LineItemValues {
   description: string;
   /** Null until the user chooses; the description then decides. */
@@ -91,7 +93,7 @@ const lineItemField = z
 
 const lineItemsField = z
   .array(lineItemField)
-  .max(MAX_LINE_ITEM_COUNT, `A record can have up to ${MAX_LINE_ITEM_COUNT} line items.`)
+  .max(MAX_LINE_ITEM_COUNT, LINE_ITEM_LIMIT_MESSAGE)
   .transform((items) => items.filter((item) => item.description !== ''));
 
 /** Blank rows are dropped, and a blank total is the sum of the line items. */
