@@ -11,7 +11,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 import { SectionHeader } from '@components/ui/SectionHeader';
 
-export default function BackupScreen() {
+export default function BackupRoute() {
   const { outcome, startBackup } = useBackup();
   return (
     <StackScreen

@@ -5,7 +5,7 @@ import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 
-export default function RestoreScreen() {
+export default function RestoreRoute() {
   const { preview, errorMessage, replacesData, isPicking, chooseFile, applyBackup } = useRestore();
 
   const footer = preview ? (

@@ -33,7 +33,12 @@ function formatOdometer(odometer: Distance | null, unit: DistanceUnit): string |
   return odometer && formatDistance(convertToWholeUnits(odometer, unit), unit);
 }
 
-function renderSummary({ vehicle, records, currentOdometer, includesCosts }: ServiceReport): Html {
+export function listServiceFigures({
+  vehicle,
+  records,
+  currentOdometer,
+  includesCosts,
+}: Omit<ServiceReport, 'today' | 'receipts'>) {
   const { serviceRecords } = records;
   const firstService = serviceRecords.at(-1);
   const totalCents = sumKnownCents(serviceRecords.map((record) => record.totalCents));
@@ -41,12 +46,13 @@ function renderSummary({ vehicle, records, currentOdometer, includesCosts }: Ser
     { label: 'Odometer', value: formatDistance(currentOdometer, vehicle.unit) },
     { label: 'Services', value: formatNumber(serviceRecords.length) },
   ];
-  if (firstService)
+  if (firstService) {
     figures.push({ label: 'First service', value: formatFullDate(firstService.date) });
+  }
   if (includesCosts && totalCents !== null) {
     figures.push({ label: 'Recorded cost', value: formatCents(totalCents) });
   }
-  return renderFigures(figures);
+  return figures;
 }
 
 function renderService(record: ServiceRecord, report: ServiceReport, titles: ScheduleTitles): Html {
@@ -125,7 +131,7 @@ export function renderServiceReport(report: ServiceReport): string {
     kind: 'Service history',
     title: getFullName(vehicle),
     subtitle: joinDetails(POWERTRAIN_LABELS[vehicle.powertrain], `As of ${formatFullDate(today)}`),
-    body: html`${renderSummary(report)} ${renderSection('Services', services)}
+    body: html`${renderFigures(listServiceFigures(report))} ${renderSection('Services', services)}
     ${renderSection('Maintenance marked done', renderCompletions(report, titles))}`,
     footer: 'These records were entered by the owner in Milewright and have not been verified.',
     appendix: html`${receipts.map(renderReceipt)}`,
