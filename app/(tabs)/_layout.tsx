@@ -1,9 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@components/ui/AppText';
 import { Icon } from '@components/ui/Icon';
 import type { IconName } from '@constants/icons';
-import { spacing, typography } from '@constants/theme';
+import { spacing } from '@constants/theme';
 import { usePalette } from '@context/AppearanceContext';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -17,18 +18,19 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 const TAB_BAR_HEIGHT = 60;
 
 export default function TabsLayout() {
-  const { page, card, border, text, tones } = usePalette();
+  const { page, card, border } = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: page },
-        tabBarActiveTintColor: tones.accent.text,
-        tabBarInactiveTintColor: text.tertiary,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.badge,
+        tabBarLabel: ({ focused, children }) => (
+          <AppText variant="badge" tone={focused ? 'accent' : 'tertiary'} allowFontScaling={false}>
+            {children}
+          </AppText>
+        ),
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xs / 2,

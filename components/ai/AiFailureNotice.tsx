@@ -67,5 +67,6 @@ const FAILURE_TEXTS: Record<ShownFailure, { icon: IconName; title: string; messa
 /** Shows nothing for a cancellation, which the user chose. */
 export function AiFailureNotice({ failure, action }: AiFailureNoticeProps) {
   if (failure === 'cancelled') return null;
-  return <Notice isAlert tone="warning" action={action} {...FAILURE_TEXTS[failure]} />;
+  // Red or amber here would read as the severity of an answer.
+  return <Notice isAlert tone="accent" action={action} {...FAILURE_TEXTS[failure]} />;
 }

@@ -53,7 +53,14 @@ export function PhotoInput({ title, message, icon = 'camera-outline', chooser }:
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, minHeight: 222, borderStyle: 'dashed' },
-  prompt: { alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  // The card takes up spare height on a tall phone.
+  card: { flexGrow: 1, gap: spacing.lg, minHeight: 222, borderStyle: 'dashed' },
+  prompt: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+  },
   title: { marginTop: spacing.sm },
 });

@@ -69,7 +69,12 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible={rowActions !== null} style={styles.row} {...rowActions}>
+        {content}
+      </View>
+    );
   return (
     <Touchable onPress={() => onPress()} style={styles.row} {...rowActions}>
       {content}

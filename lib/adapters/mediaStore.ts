@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns the file system's synchronous exceptions into rejections. */
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -28,21 +29,18 @@ export function createMediaStore(): MediaStore {
       await addFile(id, (file) => new File(uri).copy(file));
       return id;
     },
-    get(id) {
+    async get(id) {
       const file = getFile(id);
-      return Promise.resolve(file.exists ? file.uri : null);
+      return file.exists ? file.uri : null;
     },
-    remove: (id) =>
-      new Promise((resolve) => {
-        const file = getFile(id);
-        if (file.exists) file.delete();
-        resolve();
-      }),
-    listIds: () =>
-      new Promise((resolve) => {
-        const entries = directory.exists ? directory.list() : [];
-        resolve(entries.map(({ name }) => name.replace(EXTENSION, '')));
-      }),
+    async remove(id) {
+      const file = getFile(id);
+      if (file.exists) file.delete();
+    },
+    async listIds() {
+      const entries = directory.exists ? directory.list() : [];
+      return entries.map(({ name }) => name.replace(EXTENSION, ''));
+    },
     async readBytes(id) {
       const file = getFile(id);
       return file.exists ? await file.bytes() : null;

@@ -54,12 +54,19 @@ export function OverlayHost({ children }: OverlayHostProps) {
       <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {toast && <Toast key={toast.id} {...toast} onActionPress={pressToastAction} />}
       {sheets.map(({ id, element }, index) => (
         <View key={id} aria-hidden={index < sheets.length - 1} style={StyleSheet.absoluteFill}>
           {element}
         </View>
       ))}
+      {toast && (
+        <Toast
+          key={toast.id}
+          {...toast}
+          edge={sheets.length > 0 ? 'top' : 'bottom'}
+          onActionPress={pressToastAction}
+        />
+      )}
     </OverlayContext>
   );
 }

@@ -26,21 +26,23 @@ export interface ToastRequest {
 }
 
 interface ToastProps extends ToastRequest {
+  /** At the top, a toast leaves an open sheet uncovered. */
+  edge: 'top' | 'bottom';
   onActionPress: () => void;
 }
 
-// Clear of the tab bar and of the floating button or footer above it.
-const BOTTOM_OFFSET = 148;
+// The bottom offset clears the tab bar and the floating button or footer above it.
+const EDGE_OFFSETS = { top: spacing.md, bottom: 148 };
 // A toast is dark in both appearances.
 const { fill, tones } = palettes.dark;
 
-export function Toast({ message, isError = false, action, onActionPress }: ToastProps) {
+export function Toast({ message, isError = false, action, edge, onActionPress }: ToastProps) {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.position, { [edge]: insets[edge] + EDGE_OFFSETS[edge] }]}
     >
       <View role="status" style={[styles.toast, !action && styles.untouchable]}>
         <Icon

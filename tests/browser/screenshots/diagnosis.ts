@@ -79,7 +79,8 @@ export const screens: ScreenState[] = [
     name: 'result-urgent',
     ...DIAGNOSE,
     steps: async (page) => {
-      await submitPhoto(page);
+      await choosePhoto(page, 'Library', 'puddle');
+      await press(page, 'Get diagnosis');
       await page.getByText('What it means').waitFor();
     },
   },
