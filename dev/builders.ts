@@ -29,10 +29,13 @@ export function buildOdometer(value: number, unit: Odometer['unit'] = 'mi'): Odo
   return { value, unit };
 }
 
-export function buildBaseRecord({ date = DEFAULT_DATE }: Partial<BaseRecord>): BaseRecord {
+export function buildBaseRecord({
+  vehicleId = DEFAULT_VEHICLE_ID,
+  date = DEFAULT_DATE,
+}: Partial<BaseRecord>): BaseRecord {
   // The padding makes records of one date sort in the order in which they were built.
   const id = `record-${uniqueId().padStart(6, '0')}`;
-  return { id, vehicleId: DEFAULT_VEHICLE_ID, date, createdAt: toTimestamp(date) };
+  return { id, vehicleId, date, createdAt: toTimestamp(date) };
 }
 
 export function buildVehicle(fields: Partial<Vehicle> = {}): Vehicle {

@@ -1,3 +1,8 @@
+/* The navigators ask for the computer's own font. */
+[style*='system-ui'] {
+  font-family: Roboto, sans-serif !important;
+}
+
 /* A field draws its own focus ring. */
 input,
 textarea {

@@ -46,7 +46,7 @@ export function navigateBack() {
 }
 
 export function bringToForeground() {
-  return triggerEvent(() => DeviceEventEmitter.emit('appStateDidChange', { app_state: 'active' }));
+  return triggerEvent(() => DeviceEventEmitter.emit('AppState.change', 'active'));
 }
 
 /** Has no effect under the iOS preset. */

@@ -43,6 +43,9 @@ jest.mock('expo-linking', () => ({
 }));
 
 // The preset's mock cannot deliver events.
-jest.mock('react-native/Libraries/AppState/AppState', () =>
-  jest.requireActual('react-native/Libraries/AppState/AppState'),
-);
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const { DeviceEventEmitter } = jest.requireActual('react-native');
+  const addEventListener = (type: string, listener: (status: string) => void) =>
+    DeviceEventEmitter.addListener(`AppState.${type}`, listener);
+  return { default: { currentState: 'active', addEventListener } };
+});

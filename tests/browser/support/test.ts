@@ -9,17 +9,17 @@ const WEB_ONLY_WARNINGS = [
 /** Playwright's `test`, which also fails on a console warning, a console error or an exception. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    const problems = new Set<string>();
+    page.on('pageerror', (error) => problems.add(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
       if (isProblem && !WEB_ONLY_WARNINGS.some((pattern) => pattern.test(message.text()))) {
-        problems.push(message.text());
+        problems.add(message.text());
       }
     });
     // Fast Refresh would react to the saved screenshots, and draw its badge on the next one.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);
-    expect(problems, 'console output').toEqual([]);
+    expect([...problems], 'console output').toEqual([]);
   },
 });
