@@ -1,7 +1,7 @@
 import { ListRow } from '@components/ui/ListRow';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { RowGroup } from '@components/ui/RowGroup';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import {
   discardUnreadableValues,
@@ -21,7 +21,7 @@ export function UnreadableDataActions() {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await discardUnreadableValues(runtime);
+    if (isConfirmed) await runAction(discardUnreadableValues(runtime), "Couldn't delete.");
   }
 
   return (
@@ -29,21 +29,19 @@ export function UnreadableDataActions() {
       <ListRow
         icon="refresh"
         title="Try again"
-        onPress={() => runAction(() => retryUnreadableValues(runtime))}
+        onPress={() => void runAction(retryUnreadableValues(runtime))}
       />
       <ListRow
         icon="export-variant"
         title="Export the raw data"
         detail="A text file that may still show what was saved"
-        onPress={() =>
-          runAction(() => exportUnreadableValues(runtime), { failureMessage: "Couldn't export." })
-        }
+        onPress={() => void runAction(exportUnreadableValues(runtime), "Couldn't export.")}
       />
       <ListRow
         isDestructive
         icon="trash-can-outline"
         title="Delete these parts"
-        onPress={() => runAction(confirmAndDiscard, { failureMessage: "Couldn't delete." })}
+        onPress={() => void confirmAndDiscard()}
       />
     </RowGroup>
   );

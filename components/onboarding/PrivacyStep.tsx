@@ -8,7 +8,7 @@ import { IconButton } from '@components/ui/IconButton';
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { Screen } from '@components/ui/screen/Screen';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { spacing } from '@constants/theme';
 import { useRuntime } from '@context/RuntimeContext';
 import { updateSettings } from '@stores/settingsActions';
@@ -18,11 +18,10 @@ export function PrivacyStep({ onBack }: { onBack: () => void }) {
   const runAction = useActionRunner();
   const { providerName } = runtime.services.aiClient;
 
-  const finishOnboarding = (nextHref: Href) =>
-    runAction(async () => {
-      await updateSettings(runtime, { hasAcceptedDisclaimer: true });
-      router.navigate(nextHref);
-    });
+  async function finishOnboarding(nextHref: Href) {
+    const isSaved = await runAction(updateSettings(runtime, { hasAcceptedDisclaimer: true }));
+    if (isSaved) router.navigate(nextHref);
+  }
 
   return (
     <Screen
@@ -38,12 +37,12 @@ export function PrivacyStep({ onBack }: { onBack: () => void }) {
       }
       footer={
         <>
-          <Button label="Add your vehicle" onPress={() => finishOnboarding('/vehicles/add')} />
+          <Button label="Add your vehicle" onPress={() => void finishOnboarding('/vehicles/add')} />
           <Button
             label="Restore a backup"
             variant="text"
             size="small"
-            onPress={() => finishOnboarding('/settings/restore')}
+            onPress={() => void finishOnboarding('/settings/restore')}
           />
         </>
       }

@@ -1,5 +1,5 @@
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import type { CollectionName, RecordOf } from '@lib/domain/records/collections';
 import { removeRecord } from '@stores/recordActions';
@@ -10,21 +10,15 @@ export function useRecordRemoval<Name extends CollectionName>(collection: Name, 
   const runAction = useActionRunner();
   const { showToast } = useOverlays();
 
-  return async (record: RecordOf<Name>): Promise<boolean> => {
-    try {
-      const { undo, finalize } = await removeRecord(runtime, collection, record);
-      showToast({
-        message: `${noun} deleted`,
-        action: {
-          label: 'Undo',
-          onPress: () => runAction(undo, { failureMessage: "Couldn't undo." }),
-        },
-        onExpire: () => void finalize(),
-      });
-      return true;
-    } catch {
-      showToast({ isError: true, message: "Couldn't delete. Try again." });
-      return false;
-    }
-  };
+  async function removeWithUndo(record: RecordOf<Name>) {
+    const { undo, finalize } = await removeRecord(runtime, collection, record);
+    showToast({
+      message: `${noun} deleted`,
+      action: { label: 'Undo', onPress: () => void runAction(undo(), "Couldn't undo.") },
+      onExpire: () => void finalize(),
+    });
+  }
+
+  return (record: RecordOf<Name>) =>
+    runAction(removeWithUndo(record), "Couldn't delete. Try again.");
 }

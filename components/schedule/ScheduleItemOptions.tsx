@@ -3,7 +3,7 @@ import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { RowGroup } from '@components/ui/RowGroup';
 import { goBack } from '@components/ui/screen/goBack';
 import { SwitchRow } from '@components/ui/SwitchRow';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import { useIsReadOnly } from '@hooks/usePlan';
 import type { ScheduleItem } from '@lib/domain/records/maintenance';
@@ -23,9 +23,8 @@ export function ScheduleItemOptions({ item }: { item: ScheduleItem }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await removeCustomItem(runtime, item);
-    goBack();
+    if (isConfirmed && (await runAction(removeCustomItem(runtime, item), "Couldn't delete.")))
+      goBack();
   }
 
   return (
@@ -36,15 +35,11 @@ export function ScheduleItemOptions({ item }: { item: ScheduleItem }) {
         value={item.isEnabled}
         isDisabled={useIsReadOnly(item.vehicleId)}
         onChange={(isEnabled) =>
-          runAction(() => saveRecord(runtime, 'scheduleItems', { ...item, isEnabled }))
+          void runAction(saveRecord(runtime, 'scheduleItems', { ...item, isEnabled }))
         }
       />
       {!isStandardCode(item.code) && (
-        <ListRow
-          isDestructive
-          title="Delete item"
-          onPress={() => runAction(confirmAndRemove, { failureMessage: "Couldn't delete." })}
-        />
+        <ListRow isDestructive title="Delete item" onPress={() => void confirmAndRemove()} />
       )}
     </RowGroup>
   );

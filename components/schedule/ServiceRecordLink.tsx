@@ -1,7 +1,7 @@
 import { ListRow } from '@components/ui/ListRow';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { RowGroup } from '@components/ui/RowGroup';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import { useRecords } from '@hooks/useData';
 import type { ScheduleItem } from '@lib/domain/records/maintenance';
@@ -37,8 +37,7 @@ export function ServiceRecordLink({
       })),
     });
     const record = records.find(({ id }) => id === recordId);
-    if (!record) return;
-    await linkServiceRecord(runtime, item, record);
+    if (!record || !(await runAction(linkServiceRecord(runtime, item, record)))) return;
     onLinked();
     showToast({ message: 'Marked done' });
   }
@@ -49,7 +48,7 @@ export function ServiceRecordLink({
         icon="link-variant"
         title="Link a service record"
         detail="Uses its date and odometer"
-        onPress={() => runAction(chooseAndLink)}
+        onPress={() => void chooseAndLink()}
       />
     </RowGroup>
   );

@@ -4,7 +4,7 @@ import { Button } from '@components/ui/Button';
 import { Columns } from '@components/ui/Columns';
 import { Sheet } from '@components/ui/overlay/Sheet';
 import { RowGroup } from '@components/ui/RowGroup';
-import { useActionRunner } from '@components/ui/overlay/useActionRunner';
+import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
 import { useActiveVehicle, useData } from '@hooks/useData';
 import { activateVehicle } from '@stores/vehicleActions';
@@ -46,7 +46,7 @@ export function VehicleSwitcherSheet({ onClose }: { onClose: () => void }) {
             key={vehicle.id}
             vehicle={vehicle}
             isActive={vehicle === activeVehicle}
-            onPress={closeAndRun(() => runAction(() => activateVehicle(runtime, vehicle.id)))}
+            onPress={closeAndRun(() => runAction(activateVehicle(runtime, vehicle.id)))}
           />
         ))}
       </RowGroup>
