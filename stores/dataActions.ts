@@ -4,6 +4,7 @@ import { DEFAULT_DOCUMENTS, type PortableSettings } from '@lib/domain/records/do
 import type { Vehicle } from '@lib/domain/records/vehicle';
 
 import { commitChange } from './commitChange';
+import { clearDiagnosisDraft } from './diagnosisActions';
 import { loadData } from './loadData';
 import { removeOrphanedPhotos } from './photoFiles';
 import type { AppRuntime } from './runtime';
@@ -34,6 +35,7 @@ export async function replaceAllData(runtime: AppRuntime, data: PortableData): P
     }),
     { allowsReadOnly: true },
   );
+  clearDiagnosisDraft(runtime);
   await removeOrphanedPhotos(runtime);
 }
 
@@ -46,6 +48,7 @@ export async function deleteAllData(runtime: AppRuntime): Promise<void> {
       subscription: { ...subscription, chosenVehicleId: null },
     },
   }));
+  clearDiagnosisDraft(runtime);
   await discardUnreadableValues(runtime);
   await runtime.services.fileSharer.removeTemporaryFiles();
 }

@@ -1,3 +1,4 @@
+import { useReminderTaps } from '@components/reminders/useReminderTaps';
 import { useClockUpdates } from '@hooks/useClock';
 import { useReminderSync } from '@hooks/useReminderSync';
 import { useSubscriptionSync } from '@hooks/useSubscriptionSync';
@@ -8,6 +9,7 @@ export function BackgroundEffects() {
   useClockUpdates();
   useSubscriptionSync();
   useReminderSync();
+  useReminderTaps();
   useTripRecovery();
   return null;
 }

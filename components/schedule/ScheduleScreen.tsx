@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import partition from 'lodash/partition';
 
+import { ReminderOffer } from '@components/reminders/ReminderOffer';
 import { Footnote } from '@components/ui/Footnote';
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
@@ -29,6 +30,7 @@ export function ScheduleScreen({ vehicle }: { vehicle: Vehicle }) {
       <ReadOnlyNotice vehicleId={vehicle.id} />
       <ScheduleSection title="Needs attention" states={urgentStates} input={status} />
       <ScheduleSection title="Later" states={laterStates} input={status} />
+      <ReminderOffer />
       {disabledItems.length > 0 && (
         <>
           <SectionHeader title="Switched off" />
