@@ -17,7 +17,7 @@ function renderRateRow(subtotal: RateSubtotal) {
   return html`<tr>
     <td>${formatDateRange(subtotal.firstDate, subtotal.lastDate)}</td>
     <td class="number">${formatNumber(subtotal.tripCount)}</td>
-    <td class="number">${formatMiles(subtotal.miles)}</td>
+    <td class="number">${formatNumber(subtotal.miles, 'hundredths')}</td>
     <td class="number">
       ${formatRate(subtotal.rateCentsPerMile)}${subtotal.isRateProvisional && ' (provisional)'}
     </td>
@@ -83,7 +83,7 @@ function describeTotalMiles(yearDistance: YearDistance | null, figures: TaxFigur
 
 export function renderMilesTable({ trips, yearDistance }: VehicleLog, figures: TaxFigures) {
   const firstBusinessTrip = trips.find((trip) => trip.isBusiness);
-  const estimateSuffix = yearDistance?.isEstimated ? ' (estimated)' : '';
+  const estimateSuffix = yearDistance?.isEstimated ? ', estimated' : '';
   const rows = [
     ['Business (line 44a)', formatMiles(figures.businessMiles)],
     ['Commuting (line 44b)', formatMiles(figures.commutingMiles)],
@@ -116,12 +116,6 @@ export function renderMilesTable({ trips, yearDistance }: VehicleLog, figures: T
         </tr>
       </tbody>
     </table>
-    <p class="supporting">
-      ${describeTotalMiles(yearDistance, figures)}
-      ${
-        firstBusinessTrip
-          ? `First business trip of the year: ${formatFullDate(firstBusinessTrip.date)}.`
-          : null
-      }
-    </p>`;
+    <p class="supporting">${describeTotalMiles(yearDistance, figures)}</p>
+    ${firstBusinessTrip !== undefined && html`<p class="supporting">First business trip of the year: ${formatFullDate(firstBusinessTrip.date)}.</p>`}`;
 }

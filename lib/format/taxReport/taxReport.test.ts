@@ -31,7 +31,7 @@ test('states that the total miles are unknown without readings', () => {
 test('labels interpolated total miles as estimated', () => {
   const yearDistance = { distance: 12_000, isWholeYear: true, isEstimated: true };
   expect(renderText([buildTrip()], { yearDistance })).toContain(
-    'Total for the year (estimated) 12,000',
+    'Total for the year, estimated 12,000',
   );
 });
 

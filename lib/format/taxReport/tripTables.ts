@@ -6,54 +6,51 @@ import { calculateBusinessTotals, getTripDistance, getTripKind } from '@lib/doma
 
 import { formatDate, formatMonthAndDay, formatMonthName } from '../formatDate';
 import { formatCents, formatNumber } from '../formatNumber';
-import {
-  formatMissingDetails,
-  formatOdometerRange,
-  formatRate,
-  TRIP_KIND_LABELS,
-} from '../formatTrip';
-import { joinDetails } from '../joinDetails';
+import { formatOdometerRange, formatRate, TRIP_KIND_LABELS } from '../formatTrip';
 import { html } from '../reportHtml';
 
 /** Fixed widths align the columns of all months, and spare the renderer measuring every row. */
-const COLUMNS = [
-  { label: 'Date', widthPercent: 8, className: '' },
-  { label: 'Purpose and destination', widthPercent: 37, className: '' },
-  { label: 'Type', widthPercent: 10, className: '' },
-  { label: 'Miles', widthPercent: 9, className: 'number' },
-  { label: 'Rate', widthPercent: 8, className: 'number' },
-  { label: 'Amount', widthPercent: 11, className: 'number' },
-  { label: 'Parking, tolls', widthPercent: 9, className: 'number' },
-  { label: 'Logged', widthPercent: 8, className: '' },
-];
+const TABLE_HEAD = html`<thead>
+  <tr>
+    <th style="width: 7%">Date</th>
+    <th style="width: 18%">Purpose</th>
+    <th>Destination</th>
+    <th style="width: 9%">Type</th>
+    <th style="width: 8%" class="number">Miles</th>
+    <th style="width: 7%" class="number">Rate</th>
+    <th style="width: 10%" class="number">Amount</th>
+    <th style="width: 9%" class="number">Parking<br />and tolls</th>
+    <th style="width: 8%" class="number">Logged</th>
+  </tr>
+</thead>`;
 
-/** The app's notes on a trip, which are printed apart from the user's own text. */
-function describeEvidence(trip: Trip): string {
+function renderDetail(trip: Trip, field: 'purpose' | 'destination') {
+  return trip[field] ?? (trip.isBusiness && html`<strong><em>Missing</em></strong>`);
+}
+
+/** How the distance was found, unless it was typed. */
+function renderEvidence(trip: Trip) {
   const odometerRange = formatOdometerRange(trip, trip.unit);
-  return joinDetails(
-    formatMissingDetails(trip),
-    odometerRange !== null && `Odometer ${odometerRange}`,
-    trip.source === 'gps' && 'GPS',
-  );
+  if (odometerRange !== null) return html`<div class="supporting">Odometer ${odometerRange}</div>`;
+  return trip.source === 'gps' && html`<span class="supporting">(GPS)</span>`;
 }
 
 function renderTripRow(trip: Trip) {
+  const { isBusiness, parkingAndTollsCents } = trip;
   const rate = formatRate(trip.rateCentsPerMile) + (trip.isRateProvisional ? '*' : '');
-  const { parkingAndTollsCents } = trip;
+  const loggedDate = formatDate(toCalendarDate(new Date(trip.createdAt)), trip.date);
   return html`<tr>
     <td class="nowrap">${formatMonthAndDay(trip.date)}</td>
-    <td>
-      ${joinDetails(trip.purpose, trip.destination)}
-      <span class="supporting">${describeEvidence(trip)}</span>
-    </td>
+    <td>${renderDetail(trip, 'purpose')}</td>
+    <td>${renderDetail(trip, 'destination')} ${renderEvidence(trip)}</td>
     <td class="nowrap">${TRIP_KIND_LABELS[getTripKind(trip)]}</td>
     <td class="number">${formatNumber(getTripDistance(trip, 'mi'), 'hundredths')}</td>
-    <td class="number">${trip.isBusiness && rate}</td>
-    <td class="number">${trip.isBusiness && formatCents(trip.deductionCents)}</td>
+    <td class="number">${isBusiness && rate}</td>
+    <td class="number">${isBusiness && formatCents(trip.deductionCents)}</td>
     <td class="number">
-      ${trip.isBusiness && parkingAndTollsCents !== null && formatCents(parkingAndTollsCents)}
+      ${isBusiness && parkingAndTollsCents !== null && formatCents(parkingAndTollsCents)}
     </td>
-    <td class="supporting">${formatDate(toCalendarDate(new Date(trip.createdAt)), trip.date)}</td>
+    <td class="supporting" style="text-align: right">${loggedDate}</td>
   </tr>`;
 }
 
@@ -62,18 +59,11 @@ function renderMonthTable(monthKey: string, trips: readonly Trip[]) {
   const totals = calculateBusinessTotals(trips, 'mi');
   return html`<h3>${monthName} ${getYear(monthKey)}</h3>
     <table class="dense">
-      <thead>
-        <tr>
-          ${COLUMNS.map(
-            ({ label, widthPercent, className }) =>
-              html`<th class="${className}" style="width: ${widthPercent}%">${label}</th>`,
-          )}
-        </tr>
-      </thead>
+      ${TABLE_HEAD}
       <tbody>
         ${trips.map(renderTripRow)}
         <tr class="total">
-          <td colspan="3">Business total for ${monthName}</td>
+          <td colspan="4">Business total for ${monthName}</td>
           <td class="number">${formatNumber(totals.distance, 'hundredths')}</td>
           <td></td>
           <td class="number">${formatCents(totals.deductionCents)}</td>
