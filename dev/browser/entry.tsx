@@ -34,7 +34,7 @@ import { loadRoboto } from './roboto';
 Appearance.setColorScheme = noop;
 
 const { previewSetup } = window;
-const fakes = createFakeServices();
+const fakes = createFakeServices(BrowserDatePicker);
 const keyValueStore = previewSetup ? fakes.keyValueStore : AsyncStorage;
 fakes.fileSharer = createFakeFileSharer(downloadSharedFile);
 fakes.pdfPrinter = createFakePdfPrinter(downloadPdfSource);
@@ -60,7 +60,6 @@ const services: Services = {
   ...fakes,
   ...(previewSetup ? {} : persistentServices),
   createId: randomUUID,
-  DatePicker: BrowserDatePicker,
   filePicker: createBrowserFilePicker(),
   photoSource: createBrowserPhotoSource(),
 };

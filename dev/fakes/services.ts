@@ -13,16 +13,15 @@ import { createFakeNotifier } from './notifier';
 import { createFakePdfPrinter } from './pdfPrinter';
 import { createFakePhotoSource } from './photoSource';
 import { createFakeSubscriptionClient } from './subscriptionClient';
-import { TextDatePicker } from './TextDatePicker';
 
-/** Every service in memory, each with its controls. */
-export function createFakeServices() {
+/** Every service in memory, each with its controls. Only code that renders needs `DatePicker`. */
+export function createFakeServices(DatePicker: Services['DatePicker'] = () => null) {
   const keyValueStore = createFakeKeyValueStore();
   return {
     aiClient: createFakeAiClient(),
     billing: createFakeBilling(),
     createId: () => `saved-${uniqueId().padStart(6, '0')}`,
-    DatePicker: TextDatePicker,
+    DatePicker,
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),
     keyValueStore,

@@ -10,6 +10,7 @@ import { createRuntime } from '@stores/runtime';
 import { AppRoot } from '../../AppRoot';
 import { createFakeKeyValueStore } from '../../dev/fakes/keyValueStore';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/services';
+import { TextDatePicker } from '../../dev/fakes/TextDatePicker';
 import { type Seed, writeSeed } from '../../dev/scenarios/seed';
 import { advanceTime } from './interactions';
 import { TODAY } from './today';
@@ -48,7 +49,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   jest.useFakeTimers({ now });
   jest.clearAllTimers();
 
-  const services = createFakeServices();
+  const services = createFakeServices(TextDatePicker);
   await writeSeed(services, seed);
   await arrange?.(services);
   await launchApp(services, url);
