@@ -35,7 +35,9 @@ async function encodeReceipts(
     await reportProgress({ step: 'photos', completedCount: index, totalCount: records.length });
     const uri = record.photoId && (await services.mediaStore.get(record.photoId));
     if (!uri) continue;
-    const photo = await services.photoSource.encodeJpeg(uri, RECEIPT_LONG_EDGE);
+    // One photo that cannot be decoded must not block the report.
+    const photo = await services.photoSource.encodeJpeg(uri, RECEIPT_LONG_EDGE).catch(() => null);
+    if (!photo) continue;
     services.photoSource.discardFile(photo.uri);
     receipts.push({ record, jpegBase64: photo.base64 });
   }

@@ -10,9 +10,20 @@ import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 import { SectionHeader } from '@components/ui/SectionHeader';
+import { NoVehicleState } from '@components/vehicles/NoVehicleState';
+import { useData } from '@hooks/useData';
 
 export default function BackupRoute() {
   const { outcome, startBackup } = useBackup();
+  const hasVehicles = useData((state) => state.vehicles.length > 0);
+  if (!hasVehicles) {
+    return (
+      <StackScreen title="Back up">
+        <NoVehicleState message="There is nothing to back up yet." />
+      </StackScreen>
+    );
+  }
+
   return (
     <StackScreen
       title="Back up"
@@ -31,7 +42,7 @@ export default function BackupRoute() {
       <SectionHeader title="On a new phone" />
       <RowGroup>
         <ListRow
-          icon="backup-restore"
+          icon="tray-arrow-down"
           tone="neutral"
           title="Restore from a file"
           detail="Works on iPhone and Android"

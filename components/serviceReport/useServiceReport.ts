@@ -24,7 +24,7 @@ export function useServiceReport(vehicle: Vehicle) {
     if (outcome.status === 'done' && outcome.result.missingReceiptCount > 0) {
       const photos = formatCount(outcome.result.missingReceiptCount, 'receipt photo');
       showToast({
-        message: `The PDF leaves out ${photos} missing from this phone.`,
+        message: `The PDF leaves out ${photos} that couldn't be opened.`,
         isError: true,
       });
     }
