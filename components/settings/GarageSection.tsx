@@ -1,3 +1,4 @@
+import { useReminders } from '@components/reminders/useReminders';
 import { useToday } from '@hooks/useClock';
 import { useData } from '@hooks/useData';
 import { getRateOnDate } from '@lib/domain/mileageRate';
@@ -8,9 +9,18 @@ import { joinDetails } from '@lib/format/joinDetails';
 import { LinkRow } from './LinkRow';
 import { SettingsSection } from './SettingsSection';
 
+const REMINDER_STATUS_LABELS = {
+  off: 'Off',
+  on: 'On',
+  needsPermission: 'Needs your permission',
+  denied: 'Blocked in your phone settings',
+  failed: "Couldn't be scheduled",
+};
+
 export function GarageSection() {
   const vehicles = useData((state) => state.vehicles);
-  const { areRemindersEnabled, rateOverridesByYear } = useData((state) => state.settings);
+  const rateOverridesByYear = useData((state) => state.settings.rateOverridesByYear);
+  const reminders = useReminders();
   const { rateCentsPerMile, isRateProvisional } = getRateOnDate(useToday(), rateOverridesByYear);
 
   return (
@@ -25,7 +35,7 @@ export function GarageSection() {
         href="/settings/reminders"
         icon="bell-outline"
         title="Reminders"
-        detail={areRemindersEnabled ? 'On' : 'Off'}
+        detail={REMINDER_STATUS_LABELS[reminders.status]}
       />
       <LinkRow
         href="/settings/mileage-rates"
