@@ -35,8 +35,8 @@ const RECEIPT_LABELS: FieldLabels<ExtractReceiptRequest> = {
 
 const SUMMARY_LABELS: FieldLabels<AnnualSummaryRequest> = {
   year: 'The year',
-  vehicle: VEHICLE_LIST,
   totalMiles: 'Total miles',
+  vehicle: VEHICLE_LIST,
   spendCentsByCategory: 'Spending per category',
   diagnosisCountByTheme: 'Number of diagnoses per theme',
   serviceCount: 'Number of services',

@@ -4,14 +4,13 @@ import { StackScreen } from '@components/ui/screen/StackScreen';
 import { FreePlanNotice } from '@components/vehicleList/FreePlanNotice';
 import { ManagedVehicle } from '@components/vehicleList/ManagedVehicle';
 import { useAddVehicle } from '@components/vehicles/useAddVehicle';
-import { useActiveVehicle, useData } from '@hooks/useData';
+import { useData } from '@hooks/useData';
 
 export default function VehiclesScreen() {
   const vehicles = useData((state) => state.vehicles);
-  const activeVehicle = useActiveVehicle();
   const addAction = { label: 'Add vehicle', icon: 'plus', onPress: useAddVehicle() } as const;
 
-  if (!activeVehicle) {
+  if (vehicles.length === 0) {
     return (
       <StackScreen title="Vehicles">
         <EmptyState
@@ -27,7 +26,7 @@ export default function VehiclesScreen() {
     <StackScreen title="Vehicles" footer={<Button {...addAction} />}>
       <FreePlanNotice />
       {vehicles.map((vehicle) => (
-        <ManagedVehicle key={vehicle.id} vehicle={vehicle} isActive={vehicle === activeVehicle} />
+        <ManagedVehicle key={vehicle.id} vehicle={vehicle} />
       ))}
     </StackScreen>
   );

@@ -18,40 +18,38 @@ import type { PurchaseOutcome } from '@stores/subscriptionActions';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { ProBenefits } from './ProBenefits';
+import { UnconfirmedPurchaseScreen } from './UnconfirmedPurchaseScreen';
 
 export function OfferScreen() {
   const { storeName } = useServices().billing;
   const { offersState, reloadOffers } = useOffers();
   const [planId, setPlanId] = useState<PlanId>('annual');
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-  const { runningTask, purchase, restore, recheck } = usePurchaseFlow(setOutcome);
+  const { runningTask, purchase, restore } = usePurchaseFlow(setOutcome);
   const status = useSubscriptionStatus();
 
   const offers = offersState.status === 'ready' ? offersState.offers : [];
   const offer = offers.find((candidate) => candidate.planId === planId) ?? offers[0];
   const isIdle = runningTask === null;
-  // Every purchase is unconfirmed while its first check runs, which is not worth a notice.
-  const isUnconfirmed =
-    status.name === 'purchaseUnconfirmed' && (isIdle || runningTask === 'recheck');
-  const problem = outcome && isIdle && !isUnconfirmed && describeProblem(outcome, storeName);
+  const problem =
+    outcome && outcome !== 'unconfirmed' && isIdle && describeProblem(outcome, storeName);
+
+  // Every purchase is unconfirmed while its first check runs, which needs no screen of its own.
+  if (status.name === 'purchaseUnconfirmed' && isIdle) return <UnconfirmedPurchaseScreen />;
 
   // Notices are in the footer, so that they show on a small screen without scrolling.
   const footer = (
     <>
-      {(isIdle || isUnconfirmed) && <PendingPurchaseNotice />}
+      {isIdle && !problem && <PendingPurchaseNotice />}
       {problem ? (
         <Notice isAlert tone={outcome === 'inactive' ? 'neutral' : 'danger'} message={problem} />
       ) : null}
-      {isUnconfirmed ? (
-        <Button label="Check again" isBusy={!isIdle} onPress={recheck} />
-      ) : (
-        <Button
-          label={offer ? `Subscribe for ${formatOffer(offer)}` : 'Subscribe'}
-          isBusy={runningTask === 'purchase'}
-          isDisabled={!offer || runningTask === 'restore'}
-          onPress={() => offer && purchase(offer.planId)}
-        />
-      )}
+      <Button
+        label={offer ? `Subscribe for ${formatOffer(offer)}` : 'Subscribe'}
+        isBusy={runningTask === 'purchase'}
+        isDisabled={!offer || runningTask === 'restore'}
+        onPress={() => offer && purchase(offer.planId)}
+      />
       <Footnote>Renews automatically until you cancel.</Footnote>
       <PaywallLinks isRestoring={runningTask === 'restore'} onRestore={restore} />
     </>
@@ -70,7 +68,7 @@ export function OfferScreen() {
           action={{ label: 'Try again', onPress: reloadOffers }}
         />
       )}
-      {offer && !isUnconfirmed && (
+      {offer && (
         <>
           <PlanPicker
             offers={offers}
@@ -79,8 +77,7 @@ export function OfferScreen() {
             onSelect={setPlanId}
           />
           <Footnote>
-            Cancel any time in {storeName}, at least a day before renewal. If Pro ends, you keep
-            every record.
+            Cancel in {storeName} up to a day before renewal. If Pro ends, you keep every record.
           </Footnote>
         </>
       )}

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@components/ui/AppText';
+import { Icon } from '@components/ui/Icon';
 import { IconTile } from '@components/ui/IconTile';
 import type { IconName } from '@constants/icons';
 import { FREE_MONTHLY_QUOTA } from '@constants/limits';
@@ -25,30 +26,39 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
   },
 ];
 
+/** On a shorter screen the full list would push the plans out of view. */
+const MIN_FULL_LIST_HEIGHT = 760;
+
 interface ProBenefitsProps {
   subtitle: string;
 }
 
 export function ProBenefits({ subtitle }: ProBenefitsProps) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_LIST_HEIGHT;
+  const titleStyle = !isCompact && styles.largeTitle;
   return (
-    <View style={styles.benefits}>
+    <View style={isCompact ? styles.compactList : styles.fullList}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="tabTitle" style={styles.title}>
+        <AppText role="heading" variant="tabTitle" style={titleStyle}>
           Milewright{' '}
-          <AppText variant="tabTitle" tone="accent" style={styles.title}>
+          <AppText variant="tabTitle" tone="accent" style={titleStyle}>
             Pro
           </AppText>
         </AppText>
-        <AppText tone="supporting">{subtitle}</AppText>
+        <AppText variant={isCompact ? 'detail' : 'body'} tone="supporting">
+          {subtitle}
+        </AppText>
       </View>
       {BENEFITS.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
+          {isCompact ? <Icon name={icon} tone="accent" /> : <IconTile icon={icon} />}
           <View style={styles.text}>
-            <AppText variant="rowTitle">{title}</AppText>
-            <AppText variant="detail" tone="supporting">
-              {detail}
-            </AppText>
+            <AppText variant={isCompact ? 'bodyStrong' : 'rowTitle'}>{title}</AppText>
+            {!isCompact && (
+              <AppText variant="detail" tone="supporting">
+                {detail}
+              </AppText>
+            )}
           </View>
         </View>
       ))}
@@ -57,9 +67,10 @@ export function ProBenefits({ subtitle }: ProBenefitsProps) {
 }
 
 const styles = StyleSheet.create({
-  benefits: { gap: 14, marginBottom: spacing.lg },
+  fullList: { gap: spacing.lg, marginBottom: spacing.lg },
+  compactList: { gap: spacing.sm, marginBottom: spacing.xs },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
-  title: { fontSize: 34, lineHeight: 40 },
+  largeTitle: { fontSize: 34, lineHeight: 40 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 1 },
 });

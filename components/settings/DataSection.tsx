@@ -28,7 +28,7 @@ export function DataSection() {
         href="/settings/restore"
         icon="tray-arrow-down"
         title="Restore from backup"
-        detail="Replaces what is on this phone"
+        detail="Replaces your current data"
       />
       <ListRow
         icon="code-json"

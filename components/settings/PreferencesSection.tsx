@@ -47,7 +47,7 @@ export function PreferencesSection() {
       />
       <ChoiceRow
         label="Appearance"
-        icon="theme-light-dark"
+        icon="circle-half-full"
         options={APPEARANCE_OPTIONS}
         value={settings.appearance}
         onChange={(appearance) => saveSettings({ appearance })}

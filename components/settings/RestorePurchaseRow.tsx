@@ -15,7 +15,7 @@ export function RestorePurchaseRow() {
     <ListRow
       icon="restore"
       title="Restore purchase"
-      detail={runningTask ? 'Restoring…' : `Find your subscription in ${storeName}`}
+      detail={runningTask ? 'Restoring…' : 'If you already subscribed'}
       trailing={null}
       onPress={restore}
     />

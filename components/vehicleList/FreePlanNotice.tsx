@@ -21,7 +21,7 @@ export function FreePlanNotice() {
       tone="accent"
       icon="lock-outline"
       title="Free covers one vehicle"
-      message={canChoose ? `${summary} You can switch to another one once.` : summary}
+      message={canChoose ? `${summary} You can switch once.` : summary}
       action={{ label: 'Edit them all with Pro', onPress: () => router.push('/paywall') }}
     />
   );

@@ -1,36 +1,31 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@components/ui/Button';
+import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { useActionRunner } from '@components/ui/useActionRunner';
-import { useVehicleRemoval } from '@components/vehicleRemoval/useVehicleRemoval';
-import { VehicleRow } from '@components/vehicles/VehicleRow';
-import { spacing } from '@constants/theme';
+import { getVehicleIcon } from '@components/vehicles/vehicleIcon';
+import { POWERTRAIN_LABELS } from '@constants/powertrains';
 import { useRuntime } from '@context/RuntimeContext';
 import { useIsReadOnly } from '@hooks/usePlan';
-import { useCanChooseFreeVehicle } from '@hooks/useSubscriptionStatus';
+import { useVehicleStatus } from '@hooks/useVehicleStatus';
+import { getCurrentOdometer } from '@lib/domain/odometer';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { getShortName } from '@lib/domain/vehicle';
+import { getFullName } from '@lib/domain/vehicle';
+import { formatDistance } from '@lib/format/formatNumber';
+import { joinDetails } from '@lib/format/joinDetails';
 import { activateVehicle } from '@stores/vehicleActions';
 
-import { useFreeVehicleChoice } from './useFreeVehicleChoice';
+import { VehicleActions } from './VehicleActions';
 
 interface ManagedVehicleProps {
   vehicle: Vehicle;
-  isActive: boolean;
 }
 
-const BUTTON_PROPS = { variant: 'text', size: 'small' } as const;
-
-export function ManagedVehicle({ vehicle, isActive }: ManagedVehicleProps) {
+export function ManagedVehicle({ vehicle }: ManagedVehicleProps) {
   const runtime = useRuntime();
   const runAction = useActionRunner();
-  const requestRemoval = useVehicleRemoval();
-  const requestChoice = useFreeVehicleChoice();
   const isReadOnly = useIsReadOnly(vehicle.id);
-  const canChoose = useCanChooseFreeVehicle();
-  const name = getShortName(vehicle);
+  const { odometerEntries } = useVehicleStatus(vehicle);
 
   async function showOnHome() {
     if (await runAction(activateVehicle(runtime, vehicle.id))) router.dismissTo('/');
@@ -38,40 +33,17 @@ export function ManagedVehicle({ vehicle, isActive }: ManagedVehicleProps) {
 
   return (
     <RowGroup>
-      <VehicleRow vehicle={vehicle} isActive={isActive} onPress={() => void showOnHome()} />
-      <View style={styles.actions}>
-        {!isReadOnly && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Edit"
-            aria-label={`Edit ${name}`}
-            icon="pencil-outline"
-            onPress={() => router.push(`/vehicles/${vehicle.id}/edit`)}
-          />
+      <ListRow
+        icon={getVehicleIcon(vehicle)}
+        tone={isReadOnly ? 'neutral' : 'accent'}
+        title={vehicle.nickname ?? getFullName(vehicle)}
+        detail={joinDetails(
+          vehicle.nickname ? getFullName(vehicle) : POWERTRAIN_LABELS[vehicle.powertrain],
+          formatDistance(getCurrentOdometer(odometerEntries), vehicle.unit),
         )}
-        {isReadOnly && canChoose && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Make editable"
-            aria-label={`Make editable: ${name}`}
-            icon="lock-open-outline"
-            onPress={() => void requestChoice(vehicle)}
-          />
-        )}
-        <Button
-          {...BUTTON_PROPS}
-          label="Delete"
-          aria-label={`Delete ${name}`}
-          icon="trash-can-outline"
-          style={styles.deleteButton}
-          onPress={() => void requestRemoval(vehicle)}
-        />
-      </View>
+        onPress={() => void showOnHome()}
+      />
+      <VehicleActions vehicle={vehicle} />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xs },
-  deleteButton: { marginLeft: 'auto' },
-});

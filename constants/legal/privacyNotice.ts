@@ -26,7 +26,7 @@ export function getPrivacyNotice(providerName: string) {
       {
         heading: 'Location',
         paragraphs: [
-          "Your location is read only while you track a drive. The route never goes to our server, and it's deleted when you save or discard the trip.",
+          "Your location is used only while you track a drive. The route never goes to our server, and it's deleted when you save or discard the trip.",
         ],
       },
       {
