@@ -42,12 +42,14 @@ export function DeductionCard({ vehicle, year, trips, onYearChange }: DeductionC
   );
   const hasTrips = trips !== null && trips.length > 0;
 
-  const detail = joinDetails(
+  const distanceLine = joinDetails(
     `${formatNumber(totals.distance)} business ${UNIT_NAMES[vehicle.unit]}`,
     year === getYear(today) && `now ${formatRate(rateCentsPerMile)} a mile`,
-    totals.parkingAndTollsCents > 0 &&
-      `plus ${formatCents(totals.parkingAndTollsCents)} parking and tolls`,
   );
+  const detail =
+    totals.parkingAndTollsCents > 0
+      ? `${distanceLine}\nPlus ${formatCents(totals.parkingAndTollsCents)} in parking and tolls`
+      : distanceLine;
   const openExportSheet = () =>
     openSheet((close) => <ExportSheet vehicle={vehicle} year={year} onClose={close} />);
 

@@ -1,4 +1,4 @@
-import { Notice } from '@components/ui/Notice';
+import { Chip, ChipGroup } from '@components/ui/Chip';
 import { formatCount } from '@lib/format/formatNumber';
 
 interface IncompleteTripsFilterProps {
@@ -9,15 +9,14 @@ interface IncompleteTripsFilterProps {
 
 export function IncompleteTripsFilter({ count, isActive, onChange }: IncompleteTripsFilterProps) {
   if (count === 0) return null;
-  const showLabel = count === 1 ? 'Show it' : 'Show them';
   return (
-    <Notice
-      tone="warning"
-      message={`${formatCount(count, 'trip needs', 'trips need')} a purpose or destination.`}
-      action={{
-        label: isActive ? 'Show all trips' : showLabel,
-        onPress: () => onChange(!isActive),
-      }}
-    />
+    <ChipGroup>
+      <Chip
+        icon="alert-outline"
+        label={`${formatCount(count, 'trip needs', 'trips need')} details`}
+        isSelected={isActive}
+        onPress={() => onChange(!isActive)}
+      />
+    </ChipGroup>
   );
 }

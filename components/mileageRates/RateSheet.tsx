@@ -36,7 +36,7 @@ export function RateSheet({ year, onClose }: RateSheetProps) {
     >
       <AppText tone="supporting">
         {publishedRates === null
-          ? `This version of the app has no ${year} rate. Look up "standard mileage rates" on irs.gov.`
+          ? `Look up "standard mileage rates" on irs.gov and enter the ${year} business rate.`
           : `The IRS rate is ${publishedRates}.`}
       </AppText>
       <FormTextField

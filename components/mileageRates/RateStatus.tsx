@@ -14,7 +14,7 @@ export function RateStatus({ year }: { year: number }) {
   return (
     <Notice
       tone="accent"
-      message={`Trips use ${formatRate(rate.rateCentsPerMile)} provisionally until the ${year} IRS rate is set.`}
+      message={`${formatRate(rate.rateCentsPerMile)} is provisional: this version of the app doesn't have the ${year} IRS rate.`}
       action={{ label: `Set the ${year} rate`, onPress: () => openRateSheet(year) }}
     />
   );

@@ -6,7 +6,6 @@ import { playHaptic } from '@components/ui/haptics';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { useActionRunner } from '@components/ui/useActionRunner';
 import { useRuntime } from '@context/RuntimeContext';
-import { useIsReadOnly } from '@hooks/usePlan';
 import type { Trip } from '@lib/domain/records/trip';
 import { removeRecord } from '@stores/recordActions';
 import { repeatTrip } from '@stores/tripActions';
@@ -16,7 +15,6 @@ export function RepeatTripButton({ trip }: { trip: Trip }) {
   const runAction = useActionRunner();
   const { showToast } = useOverlays();
   const [isBusy, setIsBusy] = useState(false);
-  if (useIsReadOnly(trip.vehicleId)) return null;
 
   async function repeatWithUndo() {
     const newTrip = await repeatTrip(runtime, trip);

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useOdometerConfirmation } from '@components/odometer/useOdometerConfirmation';
-import { Columns } from '@components/ui/Columns';
 import { FormDateField } from '@components/ui/form/FormDateField';
 import { FormScreen } from '@components/ui/form/FormScreen';
 import { FormTextField } from '@components/ui/form/FormTextField';
@@ -14,9 +13,9 @@ import type { Vehicle } from '@lib/domain/records/vehicle';
 import type { TripFields } from '@lib/domain/trip';
 import { createTripFormSchema, type TripFormValues } from '@lib/format/tripForm';
 
-import { DeductionPreview } from './DeductionPreview';
+import { DeductionFields } from './DeductionFields';
 import { DistanceFields } from './DistanceFields';
-import { TripKindSwitches } from './TripKindSwitches';
+import { RateChangeNotice } from './RateChangeNotice';
 import { TripTextField } from './TripTextField';
 
 type SharedFormProps = Pick<
@@ -67,21 +66,20 @@ export function TripForm({ vehicle, trip, saveTrip, children, ...formProps }: Tr
       onSubmit={confirmAndSave}
     >
       {children}
-      <DeductionPreview unit={unit} trip={trip} />
+      <DeductionFields unit={unit} trip={trip} />
       <DistanceFields unit={unit} />
+      <FormDateField name="date" label="Date" />
+      {trip && <RateChangeNotice trip={trip} />}
       <TripTextField name="purpose" label="Purpose" vehicleId={vehicle.id} />
       <TripTextField name="destination" label="Destination" vehicleId={vehicle.id} />
-      <Columns>
-        <FormDateField name="date" label="Date" />
-        <FormTextField
-          name="parkingAndTolls"
-          label="Parking and tolls"
-          keypad="decimal"
-          prefix="$"
-          isLast
-        />
-      </Columns>
-      <TripKindSwitches />
+      <FormTextField
+        name="parkingAndTolls"
+        label="Parking and tolls"
+        keypad="decimal"
+        prefix="$"
+        hint="Optional. On business trips they are deductible on top of the rate."
+        isLast
+      />
     </FormScreen>
   );
 }

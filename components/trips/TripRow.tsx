@@ -29,17 +29,18 @@ const DEFAULT_TITLES: Record<TripKind, string> = {
 
 export function TripRow({ trip, unit }: TripRowProps) {
   const kind = getTripKind(trip);
+  const title = trip.purpose ?? DEFAULT_TITLES[kind];
   const distance = formatTripDistance(trip, unit);
   const businessTone = isIncomplete(trip) ? 'warning' : 'accent';
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
       tone={trip.isBusiness ? businessTone : 'neutral'}
-      title={trip.purpose ?? DEFAULT_TITLES[kind]}
+      title={title}
       detail={joinDetails(
         formatMonthAndDay(trip.date),
         trip.destination,
-        !trip.isBusiness && trip.purpose !== null && TRIP_KIND_LABELS[kind],
+        !trip.isBusiness && title !== DEFAULT_TITLES[kind] && TRIP_KIND_LABELS[kind],
         formatMissingDetails(trip),
         trip.source === 'gps' && 'GPS',
       )}

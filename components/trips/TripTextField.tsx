@@ -21,14 +21,15 @@ const MAX_SUGGESTION_COUNT = 6;
 const MAX_SUGGESTION_LENGTH = 32;
 const PLACEHOLDERS = { purpose: 'Why you drove', destination: 'Place or address' };
 
-/** A text field that offers the values of earlier trips, most recent first. Typing narrows them. */
+/** A text field that offers the values of earlier trips of the same kind, most recent first. */
 export function TripTextField({ name, label, vehicleId }: TripTextFieldProps) {
   const { value, setValue } = useFormField<string>(name);
   const trips = useRecords(vehicleId, 'trips');
-  const searchIndex = useMemo(
-    () => createSearchIndex(compact(uniq(trips.map((trip) => trip[name]))), (text) => text),
-    [trips, name],
-  );
+  const isBusiness = useFormField<boolean>('isBusiness').value;
+  const searchIndex = useMemo(() => {
+    const texts = trips.filter((trip) => trip.isBusiness === isBusiness).map((trip) => trip[name]);
+    return createSearchIndex(compact(uniq(texts)), (text) => text);
+  }, [trips, name, isBusiness]);
   const suggestions = findMatches(searchIndex, value)
     .filter((suggestion) => suggestion !== value)
     .slice(0, MAX_SUGGESTION_COUNT);

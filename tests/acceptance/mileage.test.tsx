@@ -55,7 +55,7 @@ describe('the Mileage tab', () => {
   test('narrows the list to incomplete trips', async () => {
     await renderWithTrips([buildTrip(), buildTrip({ purpose: 'Delivery', destination: null })]);
 
-    await press('Show it');
+    await press('1 trip needs details');
 
     expect(screen.getByText('Dec 1 · No destination')).toBeOnTheScreen();
     expect(screen.queryByText('Client meeting')).toBeNull();
