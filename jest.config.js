@@ -35,6 +35,7 @@ function createAppProject(displayName, platform, testMatch) {
       transformIgnorePatterns[0].replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ...transformIgnorePatterns.slice(1),
     ],
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['<rootDir>/tests/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsoleOutput.ts'],
   };
