@@ -28,12 +28,7 @@ export default function RestoreRoute() {
       footer={footer}
     >
       {errorMessage ? (
-        <Notice
-          isAlert
-          tone="danger"
-          title="Nothing was restored or changed"
-          message={errorMessage}
-        />
+        <Notice isAlert tone="danger" title="Nothing was changed" message={errorMessage} />
       ) : null}
       {preview ? (
         <RestoreSummary preview={preview} replacesData={replacesData} />

@@ -15,11 +15,7 @@ export function BackupContents() {
         title={formatCount(vehicles.length, 'vehicle')}
         detail={vehicles.map(getShortName).join(', ')}
       />
-      <ListRow
-        icon="history"
-        title="Every record, every year"
-        detail="Services, trips, schedules and logs"
-      />
+      <ListRow icon="history" title="Every record, every year" detail="Services, trips and logs" />
       <ListRow
         icon="image-multiple-outline"
         title={formatCount(photoCount, 'photo')}

@@ -22,9 +22,9 @@ export function BackupOutcomeNotices({ outcome }: BackupOutcomeNoticesProps) {
       <Notice
         isAlert
         tone="success"
-        title="Backup created"
+        title={`Backup created (${formatByteCount(byteCount)})`}
         // The share sheet does not report whether the user saved the file.
-        message={`Check that ${fileName} (${formatByteCount(byteCount)}) arrived where you sent it.`}
+        message={`Check that ${fileName} arrived where you sent it.`}
       />
       {unreadableValueCount > 0 && (
         <Notice tone="warning" message={describeUnreadableValues(unreadableValueCount)} />

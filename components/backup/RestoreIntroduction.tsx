@@ -1,20 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@components/ui/AppText';
 import { Footnote } from '@components/ui/Footnote';
+import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
-import { SectionHeader } from '@components/ui/SectionHeader';
+import { spacing } from '@constants/theme';
 
 export function RestoreIntroduction() {
   return (
     <>
-      <AppText tone="supporting">
-        Bring back your vehicles and records from a file that Milewright made on any phone. You see
-        what it holds before anything changes.
-      </AppText>
-      <SectionHeader title="Either file works" />
+      <View style={styles.heading}>
+        <IconTile icon="tray-arrow-down" size="large" />
+        <AppText role="heading" variant="cardTitle" align="center">
+          Bring your records back
+        </AppText>
+        <AppText tone="supporting" align="center">
+          Use a file that Milewright made on any phone.
+        </AppText>
+      </View>
       <RowGroup>
-        <ListRow icon="folder-zip-outline" title="Backup (ZIP)" detail="Records and photos" />
-        <ListRow icon="code-json" title="Export (JSON)" detail="Records without photos" />
+        <ListRow
+          icon="folder-zip-outline"
+          title="Choose the file"
+          detail="A ZIP backup, or a JSON export without photos"
+        />
+        <ListRow
+          icon="text-box-search-outline"
+          title="See what it holds"
+          detail="Nothing changes until you confirm"
+        />
+        <ListRow
+          icon="swap-horizontal"
+          title="Restore"
+          detail="It replaces what is on this phone"
+        />
       </RowGroup>
       <Footnote icon="information-outline">
         AI access and Pro are not in the file. To get Pro back, restore your purchase in Settings.
@@ -22,3 +42,7 @@ export function RestoreIntroduction() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+});

@@ -7,6 +7,7 @@ import { getFullName } from '@lib/domain/vehicle';
 import { formatFullDate } from '@lib/format/formatDate';
 import { formatCount } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
+import { countRecords } from '@lib/storage/backup/exportFormat';
 import type { RestorePreview } from '@stores/restoreActions';
 
 import { RecordCounts } from './RecordCounts';
@@ -25,6 +26,7 @@ const FILE_KINDS = {
 export function RestoreSummary({ preview, replacesData }: RestoreSummaryProps) {
   const { exportedAt, vehicles, records } = preview.backup.data;
   const { label, icon } = FILE_KINDS[preview.backup.kind];
+  const recordCount = countRecords(records);
   return (
     <>
       <RowGroup>
@@ -49,6 +51,7 @@ export function RestoreSummary({ preview, replacesData }: RestoreSummaryProps) {
           ))}
         </RowGroup>
       )}
+      {recordCount > 0 && <SectionHeader title={formatCount(recordCount, 'record')} />}
       <RecordCounts records={records} photoCount={preview.photoCount} />
     </>
   );

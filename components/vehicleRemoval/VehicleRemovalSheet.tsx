@@ -28,20 +28,20 @@ export function VehicleRemovalSheet({ vehicle, onAnswer }: VehicleRemovalSheetPr
       onClose={() => onAnswer(false)}
       footer={
         <>
+          <Button label="Delete vehicle" variant="danger" onPress={() => onAnswer(true)} />
           <Button
             label="Back up first"
             icon="tray-arrow-up"
             variant="tinted"
             onPress={startBackup}
           />
-          <Button label="Delete vehicle" variant="danger" onPress={() => onAnswer(true)} />
         </>
       }
     >
       <BackupOutcomeNotices outcome={outcome} />
       <AppText tone="supporting">
-        Your {getFullName(vehicle)} and everything below will be deleted from this phone. This can’t
-        be undone.
+        Your {getFullName(vehicle)} and everything below will be deleted from this phone. This
+        can&apos;t be undone.
       </AppText>
       {areTripsLoaded ? (
         <RecordCounts records={records} photoCount={listPhotoIds(records).length} />

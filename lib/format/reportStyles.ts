@@ -2,7 +2,15 @@ export const PAGE_MARGIN_POINTS = 40;
 
 /** The style sheet of every printed report. Paper is white, so it has no dark variant. */
 export const REPORT_STYLES = `
-@page { size: letter; margin: ${PAGE_MARGIN_POINTS}pt; }
+@page {
+  size: letter;
+  margin: ${PAGE_MARGIN_POINTS}pt;
+  @bottom-right {
+    content: counter(page) ' of ' counter(pages);
+    color: #4b5563;
+    font: 8pt Roboto, sans-serif;
+  }
+}
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
   margin: 0;
