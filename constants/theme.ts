@@ -30,7 +30,7 @@ const fill: Palette['fill'] = {
   danger: '#b91c1c',
   toast: '#252838',
   translucent: '#ffffff29',
-  overPhoto: '#000000a6',
+  overPhoto: '#252838d9',
 };
 
 export const palettes: Record<'light' | 'dark', Palette> = {

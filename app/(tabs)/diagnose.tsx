@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
+
 import { DiagnosisDraft } from '@components/diagnoses/DiagnosisDraft';
 import { DiagnosisProgress } from '@components/diagnoses/DiagnosisProgress';
 import { DiagnosisSubmitBar } from '@components/diagnoses/DiagnosisSubmitBar';
 import { WarningLightGuideLink } from '@components/diagnoses/WarningLightGuideLink';
+import { EmptyState } from '@components/ui/EmptyState';
 import { ActiveVehicleRoute } from '@components/vehicles/ActiveVehicleRoute';
-import { ReadOnlyNotice } from '@components/vehicles/ReadOnlyNotice';
 import { VehicleTabScreen } from '@components/vehicles/VehicleTabScreen';
 import { useDiagnosisState } from '@hooks/useDiagnosisState';
 import { useIsReadOnly } from '@hooks/usePlan';
@@ -26,7 +28,12 @@ function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
   if (isReadOnly) {
     return (
       <VehicleTabScreen key="readOnly" title={TITLE}>
-        <ReadOnlyNotice vehicleId={vehicle.id} />
+        <EmptyState
+          icon="lock-outline"
+          title="This vehicle is read-only"
+          message="A new diagnosis needs Pro. Its saved diagnoses are still in History."
+          action={{ label: 'See your options', onPress: () => router.push('/vehicles') }}
+        />
         <WarningLightGuideLink />
       </VehicleTabScreen>
     );

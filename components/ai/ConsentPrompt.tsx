@@ -7,6 +7,10 @@ interface ConsentPromptProps {
   purpose: string;
 }
 
+export function openAiAccess(): void {
+  router.push('/settings/ai-access');
+}
+
 export function ConsentPrompt({ purpose }: ConsentPromptProps) {
   return (
     <Notice
@@ -14,7 +18,7 @@ export function ConsentPrompt({ purpose }: ConsentPromptProps) {
       icon="shield-lock-outline"
       title="AI access is off"
       message={`Turn it on to ${purpose}. Nothing is sent until you do.`}
-      action={{ label: 'Review AI access', onPress: () => router.push('/settings/ai-access') }}
+      action={{ label: 'Review AI access', onPress: openAiAccess }}
     />
   );
 }

@@ -30,7 +30,6 @@ export function QuotaMeter({ quotaName }: QuotaMeterProps) {
       <View style={styles.row}>
         <AppText variant="notice" style={styles.text}>
           You&apos;ve used this month&apos;s {FREE_MONTHLY_QUOTA} free {QUOTA_LABELS[quotaName]}.
-          They reset on the 1st.
         </AppText>
         <Button label="Upgrade" size="small" onPress={() => router.push('/paywall')} />
       </View>

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openAiAccess } from '@components/ai/ConsentPrompt';
 import { AppText } from '@components/ui/AppText';
 import { Footnote } from '@components/ui/Footnote';
 import { Touchable } from '@components/ui/Touchable';
@@ -23,7 +22,7 @@ export function DiagnosisDisclosure({ vehicle }: DiagnosisDisclosureProps) {
     formatDistance(getCurrentOdometer(odometerEntries), vehicle.unit),
   );
   return (
-    <Touchable hitSlop={8} onPress={() => router.push('/settings/ai-access')}>
+    <Touchable hitSlop={8} onPress={openAiAccess}>
       <Footnote icon="lock-outline">
         Sends your photo, note and {sentDetails} to the AI.{' '}
         <AppText variant="label" tone="accent">

@@ -26,10 +26,10 @@ interface PhotoProps extends PhotoFrameProps {
 
 /** A cropped photo that opens full screen when tapped. */
 export function Photo({ uri, label, style }: PhotoProps) {
-  const { field } = usePalette();
+  const { field, border } = usePalette();
   const { openSheet } = useOverlays();
   const [unreadableUri, setUnreadableUri] = useState<string>();
-  const frameStyle = [styles.frame, { backgroundColor: field }, style];
+  const frameStyle = [styles.frame, { backgroundColor: field, borderColor: border }, style];
 
   if (uri === undefined) return <View style={frameStyle} />;
   if (uri === null || uri === unreadableUri) {
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    borderWidth: 1,
     borderRadius: radius.tile,
     overflow: 'hidden',
   },

@@ -11,10 +11,10 @@ interface PhotoPreviewProps {
   onRemove?: () => void;
 }
 
-/** A chosen photo at full width, where PhotoInput stood. */
+/** A chosen photo. Like the PhotoInput that it replaces, it takes up the screen's spare height. */
 export function PhotoPreview({ uri, label, onRemove }: PhotoPreviewProps) {
   return (
-    <View>
+    <View style={styles.preview}>
       <Photo uri={uri} label={label} style={styles.photo} />
       {onRemove && (
         <View style={styles.remove}>
@@ -26,6 +26,7 @@ export function PhotoPreview({ uri, label, onRemove }: PhotoPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: radius.card },
+  preview: { flexGrow: 1, minHeight: 152 },
+  photo: { flex: 1, borderRadius: radius.card },
   remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

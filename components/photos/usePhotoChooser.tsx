@@ -16,8 +16,8 @@ export interface PhotoChooser {
 }
 
 const CAMERA_HINTS: Record<PhotoKind, string> = {
-  concern: 'Park first, then fill the frame with what worries you.',
-  receipt: 'Lay the receipt flat, with the total in the frame.',
+  concern: 'Park first. Get close to what worries you.',
+  receipt: 'Lay the receipt flat and include the total.',
 };
 
 /** `onPhoto` receives a re-encoded temporary file, which it then owns. */

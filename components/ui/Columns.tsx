@@ -1,7 +1,9 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@constants/theme';
+
+import { useIsLargeText } from './useIsLargeText';
 
 interface ColumnsProps {
   /** The relative width of each child; equal by default. */
@@ -10,11 +12,9 @@ interface ColumnsProps {
   children: ReactNode;
 }
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
 /** Sets fields or buttons side by side, or one below the other when the text is large. */
 export function Columns({ weights = [], gap = spacing.md, children }: ColumnsProps) {
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isSideBySide = !useIsLargeText();
   const columns = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[{ gap }, isSideBySide && styles.row]}>

@@ -28,7 +28,7 @@ export function HeadlineFigure({ label, value, unit, detail, action, badge }: He
         ) : (
           label
         )}
-        {action}
+        <View style={styles.slot}>{action}</View>
       </View>
       <View style={styles.row}>
         <View accessible style={styles.value}>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, maxWidth: '100%' },
+  slot: { maxWidth: '100%' },
   number: { flexShrink: 1 },
 });

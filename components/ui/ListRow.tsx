@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RowActionsContext } from './list/RowActionsContext';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;
@@ -38,33 +39,41 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const rowActions = use(RowActionsContext);
+  const isLargeText = useIsLargeText();
+  const amountAlign = isLargeText ? 'left' : 'right';
   const hasChevron = onPress && !amount && trailing === undefined && !isDestructive;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
-      <View style={styles.text}>
-        <AppText variant="rowTitle" tone={isDestructive ? 'danger' : 'primary'} numberOfLines={2}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="detail" tone="supporting" numberOfLines={3}>
-            {detail}
+      <View style={isLargeText ? styles.stackedBody : styles.body}>
+        <View style={[styles.text, !isLargeText && styles.fill]}>
+          <AppText
+            variant="rowTitle"
+            tone={isDestructive ? 'danger' : 'primary'}
+            numberOfLines={isLargeText ? undefined : 2}
+          >
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {amount ? (
-        <View style={styles.amounts}>
-          <AppText variant="amount" align="right">
-            {amount}
-          </AppText>
-          {subAmount ? (
-            <AppText variant="detail" tone="supporting" align="right">
-              {subAmount}
+          {detail ? (
+            <AppText variant="detail" tone="supporting">
+              {detail}
             </AppText>
           ) : null}
         </View>
-      ) : null}
-      {trailing}
+        {amount ? (
+          <View style={[styles.text, !isLargeText && styles.amounts]}>
+            <AppText variant="amount" align={amountAlign}>
+              {amount}
+            </AppText>
+            {subAmount ? (
+              <AppText variant="detail" tone="supporting" align={amountAlign}>
+                {subAmount}
+              </AppText>
+            ) : null}
+          </View>
+        ) : null}
+        {trailing}
+      </View>
       {hasChevron && <Icon name="chevron-right" size={22} tone="tertiary" />}
     </>
   );
@@ -91,6 +100,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1, gap: 1 },
-  amounts: { maxWidth: '45%', gap: 1 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  text: { gap: 1 },
+  fill: { flex: 1 },
+  amounts: { maxWidth: '55%' },
 });

@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   picker: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: 2,
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -spacing.md,

@@ -4,7 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   FadeIn,
+  FadeOut,
   SlideInDown,
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -57,11 +59,16 @@ export function Sheet({ title, onClose, footer, scrollRef, children }: SheetProp
       <Animated.View
         aria-hidden
         entering={FadeIn.duration(ANIMATION_MS)}
+        exiting={FadeOut.duration(ANIMATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       >
         <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <Animated.View entering={SlideInDown.duration(ANIMATION_MS)} style={styles.shrinkable}>
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_MS)}
+        style={styles.shrinkable}
+      >
         <Animated.View
           role="dialog"
           aria-modal

@@ -26,7 +26,7 @@ export interface StackHeaderProps {
 }
 
 function HeaderButton({ icon, ...action }: Action) {
-  if (icon) return <IconButton {...action} icon={icon} />;
+  if (icon) return <IconButton {...action} icon={icon} tone="accent" />;
   return <Button {...action} variant="text" size="small" />;
 }
 
