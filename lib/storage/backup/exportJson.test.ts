@@ -136,6 +136,11 @@ describe('bad input', () => {
       'Schedule item 1 is invalid. No interval is set.',
     ],
     [
+      'an ambiguous date',
+      (json) => (json.trips[0].date = '01/12/2026'),
+      'Trip 1 has an invalid "date": "01/12/2026". Write it like 2026-12-31.',
+    ],
+    [
       'an invalid setting',
       (json) => (json.settings.defaultUnit = 'ft'),
       'This file has an invalid "settings.defaultUnit": "ft"',

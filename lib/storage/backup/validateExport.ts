@@ -31,6 +31,11 @@ const headerSchema = z.object({
 
 const listsSchema = z.looseRecord(z.enum(['vehicles', ...COLLECTION_NAMES]), z.array(z.unknown()));
 
+const EXAMPLES_BY_FORMAT: Record<string, string> = {
+  date: '2026-12-31',
+  datetime: '2026-12-31T18:00:00.000Z',
+};
+
 function describeFault(input: unknown, { issues: [issue] }: z.ZodError): string {
   if (!issue?.path.length) {
     return issue?.code === 'custom' ? `is invalid. ${issue.message}.` : "isn't a record.";
@@ -38,7 +43,9 @@ function describeFault(input: unknown, { issues: [issue] }: z.ZodError): string 
   const field = issue.path.join('.');
   const value: unknown = get(input, issue.path);
   if (value === undefined) return `has no "${field}".`;
-  return `has an invalid "${field}": ${truncate(JSON.stringify(value))}`;
+  const example = issue.code === 'invalid_format' && EXAMPLES_BY_FORMAT[issue.format];
+  const hint = example ? `. Write it like ${example}.` : '';
+  return `has an invalid "${field}": ${truncate(JSON.stringify(value))}${hint}`;
 }
 
 /** `describeSubject` is a function because formatting a label for every valid row is slow. */
