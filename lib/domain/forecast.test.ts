@@ -1,8 +1,10 @@
-import { calculateDailyDistance, forecastDueDate } from './forecast';
+import { calculateDailyDistance, estimateOdometerDate, forecastDueDate } from './forecast';
 
 /** `readings` are `[date, value]` pairs, latest first. */
 const buildEntries = (...readings) => readings.map(([date, value]) => ({ date, value }));
-const buildState = (remainingDistance) => ({ distanceLimit: { remainingDistance } });
+const buildState = (remainingDistance) => ({
+  distanceLimit: { remainingDistance, dueOdometer: 88_640 + remainingDistance },
+});
 
 const FORTY_A_DAY = buildEntries(['2026-12-18', 88_640], ['2026-11-18', 87_440]);
 
@@ -55,6 +57,16 @@ describe('calculateDailyDistance', () => {
     expect(
       calculateDailyDistance(buildEntries(['2026-12-30', 1_000], ['2026-11-01', 1_000])),
     ).toBeNull();
+  });
+});
+
+describe('estimateOdometerDate', () => {
+  it('interpolates a value between two entries', () => {
+    expect(estimateOdometerDate(FORTY_A_DAY, 87_840, 40)).toBe('2026-11-28');
+  });
+
+  it('is null for a value before the first entry', () => {
+    expect(estimateOdometerDate(FORTY_A_DAY, 80_000, 40)).toBeNull();
   });
 });
 

@@ -39,18 +39,34 @@ export function countDrivingDays(distance: number, dailyDistance: number): numbe
 }
 
 /**
- * Returns the date on which the odometer should reach the item's distance limit, or null when
- * there is no such limit ahead or no basis for an estimate. It counts from the latest entry, so
- * it can lie in the past.
+ * Returns the date on which the odometer reached `value`, or should reach it at `dailyDistance`.
+ * It counts from the latest entry, so even a value that is still ahead can give a past date.
  */
+export function estimateOdometerDate(
+  entries: readonly OdometerEntry[],
+  value: number,
+  dailyDistance: number,
+): CalendarDate | null {
+  const previousIndex = entries.findIndex((entry) => entry.value < value);
+  const previous = entries[previousIndex];
+  if (!previous) return null;
+  const next = entries[previousIndex - 1];
+  const distance = value - previous.value;
+  const dayCount = next
+    ? Math.ceil(
+        (distance / (next.value - previous.value)) * countDaysBetween(previous.date, next.date),
+      )
+    : countDrivingDays(distance, dailyDistance);
+  return dayCount === null ? null : addCalendarDays(previous.date, dayCount);
+}
+
+/** Returns null when the item has no distance limit ahead, or there is no basis for an estimate. */
 export function forecastDueDate(
   { distanceLimit }: Pick<ScheduleState, 'distanceLimit'>,
   entries: readonly OdometerEntry[],
 ): CalendarDate | null {
-  const [latest] = entries;
-  if (!latest || !distanceLimit || distanceLimit.remainingDistance < 0) return null;
+  if (!distanceLimit || distanceLimit.remainingDistance < 0) return null;
   const dailyDistance = calculateDailyDistance(entries);
   if (dailyDistance === null) return null;
-  const dayCount = countDrivingDays(distanceLimit.remainingDistance, dailyDistance);
-  return dayCount === null ? null : addCalendarDays(latest.date, dayCount);
+  return estimateOdometerDate(entries, distanceLimit.dueOdometer, dailyDistance);
 }

@@ -102,7 +102,7 @@ describe('turning reminders on and off', () => {
 
   it('lists what is coming up', async () => {
     await launchWithReminders();
-    expect(screen.getByText('Due in a week: Wiper blades')).toBeOnTheScreen();
+    expect(screen.getByText('Wiper blades due in a week')).toBeOnTheScreen();
   });
 
   it('cancels every reminder when turned off', async () => {
@@ -168,13 +168,13 @@ describe('rebuilding', () => {
   it('moves the reminders after a new odometer reading', async () => {
     const { services } = await saveOdometerReading();
     await advanceTime(SYNC_DELAY_MS);
-    expect(listPendingDates(services)).toEqual(['2026-12-21', '2026-12-28']);
+    expect(listPendingDates(services)).toEqual(['2026-12-21', '2026-12-29']);
   });
 
   it('does not wait for its delay when the app leaves the foreground', async () => {
     const { services } = await saveOdometerReading();
     await triggerEvent(() => DeviceEventEmitter.emit('AppState.change', 'background'));
-    expect(listPendingDates(services)).toEqual(['2026-12-21', '2026-12-28']);
+    expect(listPendingDates(services)).toEqual(['2026-12-21', '2026-12-29']);
   });
 
   it('leaves an unchanged plan alone', async () => {

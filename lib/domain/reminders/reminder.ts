@@ -13,6 +13,13 @@ export const reminderTargetSchema = z.discriminatedUnion('screen', [
 ]);
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
+export interface ReminderMessage {
+  date: CalendarDate;
+  headline: string;
+  detail: string;
+}
+
+/** One notification: all the messages of a day. */
 export interface Reminder {
   date: CalendarDate;
   title: string;

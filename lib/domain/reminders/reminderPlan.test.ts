@@ -54,21 +54,21 @@ const listDates = (reminders) => reminders.map((reminder) => reminder.date);
 describe('schedule items', () => {
   it('reminds a week before a due date and on the day after it', () => {
     expect(planVehicle({ scheduleItems: [buildDateItem('2027-02-10')] })).toMatchObject([
-      { date: '2027-02-03', title: 'Due in a week: Wiper blades', body: 'Civic · Due on Feb 10.' },
-      { date: '2027-02-11', title: 'Overdue: Wiper blades' },
+      { date: '2027-02-03', title: 'Wiper blades due in a week', body: 'Civic: Due on Feb 10.' },
+      { date: '2027-02-11', title: 'Wiper blades overdue' },
     ]);
   });
 
-  it('reminds a week before a forecast date and on it', () => {
+  it('reminds a week before a forecast date and on the day after it', () => {
     expect(planVehicle({ scheduleItems: [buildDistanceItem(2_000)] })).toMatchObject([
-      { date: '2026-12-31', body: 'Civic · You should reach 52,000 mi around Jan 7.' },
-      { date: '2027-01-07', title: 'Likely due: Tire rotation' },
+      { date: '2026-12-31', body: 'Civic: You should reach 52,000 mi around Jan 7.' },
+      { date: '2027-01-08', title: 'Tire rotation likely due' },
     ]);
   });
 
   it('uses the forecast when it is before the due date', () => {
     const scheduleItems = [buildDistanceItem(2_000, { intervalMonths: 6 })];
-    expect(listDates(planVehicle({ scheduleItems }))).toEqual(['2026-12-31', '2027-01-07']);
+    expect(listDates(planVehicle({ scheduleItems }))).toEqual(['2026-12-31', '2027-01-08']);
   });
 
   it('uses the due date when it is before the forecast', () => {
@@ -82,10 +82,31 @@ describe('schedule items', () => {
     expect(listDates(reminders)).toEqual(['2027-05-11', '2027-05-19']);
   });
 
-  it('plans nothing for an item that is overdue by distance', () => {
+  it('plans nothing for an item that passed its distance limit days ago', () => {
     expect(
       planVehicle({ scheduleItems: [buildDistanceItem(1_000, { intervalMonths: 6 })] }),
     ).toEqual([]);
+  });
+
+  it('plans no forecast reminder for an item that is overdue by date', () => {
+    const scheduleItems = [buildDistanceItem(2_000, { date: '2026-10-01', intervalMonths: 1 })];
+    expect(planVehicle({ scheduleItems })).toEqual([]);
+  });
+
+  it('reminds exactly twice when irregular daily readings rebuild the plan each evening', () => {
+    const scheduleItems = [buildDistanceItem(2_000)];
+    const odometerReadings = [...READINGS];
+    const deliveredTitles = [];
+    for (const [dayIndex, distance] of [0, 50, 600, 30, 30, 200, 20, 20].entries()) {
+      const today = addCalendarDays(TODAY, dayIndex);
+      odometerReadings.unshift(buildReading(today, odometerReadings[0].odometer.value + distance));
+      const [reminder] = planVehicle(
+        { scheduleItems, odometerReadings },
+        new Date(`${today}T20:00`).getTime(),
+      );
+      if (reminder?.date === addCalendarDays(today, 1)) deliveredTitles.push(reminder.title);
+    }
+    expect(deliveredTitles).toEqual(['Tire rotation due soon', 'Tire rotation overdue']);
   });
 
   it('plans nothing for a distance limit without a forecast', () => {
@@ -149,8 +170,18 @@ describe('combining', () => {
       }),
     );
     expect(planReminders(inputs, NOON_MS)[0]).toMatchObject({
+      title: 'Wiper blades due in a week',
+      body: 'Civic: Due on Feb 10.\nIoniq 5: Due on Feb 10.',
+    });
+  });
+
+  it('names each item in the one reminder of a day', () => {
+    const scheduleItems = ['Inspection', 'Registration'].map((title) =>
+      buildDateItem('2027-02-10', { title }),
+    );
+    expect(planVehicle({ scheduleItems })[0]).toMatchObject({
       title: '2 car care reminders',
-      body: 'Civic · Due in a week: Wiper blades\nIoniq 5 · Due in a week: Wiper blades',
+      body: 'Civic: Inspection due in a week\nCivic: Registration due in a week',
     });
   });
 

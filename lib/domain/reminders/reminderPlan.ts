@@ -1,8 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { joinDetails } from '@lib/format/joinDetails';
-
 import { addCalendarDays, toCalendarDate } from '../calendarDate';
 import { getDeliveryTime, type Reminder, type ReminderTarget } from './reminder';
 import { listReminderEvents, type ReminderEvent, type VehicleSchedule } from './reminderEvents';
@@ -24,22 +22,22 @@ function chooseTarget(events: DayEvents): ReminderTarget {
   return hasMoreItems ? { screen: 'schedule', vehicleId: target.vehicleId } : target;
 }
 
-function combineEvents(events: DayEvents): Reminder {
-  const [{ date, headline, detail, vehicleName, target }] = events;
-  if (events.length === 1) {
-    return { date, title: headline, body: joinDetails(vehicleName, detail), target };
-  }
-
+/** Several vehicles often share a headline, such as the January 1 prompt. It is then said once. */
+function describeEvents(events: DayEvents): Pick<Reminder, 'title' | 'body'> {
+  const [{ headline }] = events;
+  const isHeadlineShared = events.every((event) => event.headline === headline);
   const lines = events
     .slice(0, MAX_BODY_LINE_COUNT)
-    .map((event) => joinDetails(event.vehicleName, event.headline));
+    .map((event) => `${event.vehicleName}: ${isHeadlineShared ? event.detail : event.headline}`);
   if (events.length > lines.length) lines.push(`And ${events.length - lines.length} more`);
   return {
-    date,
-    title: `${events.length} car care reminders`,
+    title: isHeadlineShared ? headline : `${events.length} car care reminders`,
     body: lines.join('\n'),
-    target: chooseTarget(events),
   };
+}
+
+function combineEvents(events: DayEvents): Reminder {
+  return { date: events[0].date, ...describeEvents(events), target: chooseTarget(events) };
 }
 
 /** Returns the notifications to deliver after `nowMs`: at most one a day, the earliest first. */
