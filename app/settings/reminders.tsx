@@ -15,7 +15,7 @@ export default function RemindersScreen() {
         <SwitchRow
           icon="bell-outline"
           title="Remind me"
-          detail="For every vehicle, at most once a day, around 9 AM"
+          detail="All vehicles, around 9 AM"
           value={status !== 'off'}
           onChange={(value) => void setEnabled(value)}
         />
@@ -26,7 +26,7 @@ export default function RemindersScreen() {
       )}
       <ReminderKinds />
       <Footnote icon="lock-outline">
-        Reminders are set on this phone. They need no signal and send nothing.
+        One notification a day at most. They are set on this phone, need no signal and send nothing.
       </Footnote>
     </StackScreen>
   );

@@ -6,7 +6,7 @@ import { StackScreen } from '@components/ui/screen/StackScreen';
 import { AdviceCard } from '@components/warningLights/AdviceCard';
 import { GuideDisclaimer } from '@components/warningLights/GuideDisclaimer';
 import { LightHeading } from '@components/warningLights/LightHeading';
-import { findWarningLight } from '@lib/domain/warningLightGuide';
+import { findWarningLight, listAdvice } from '@lib/domain/warningLightGuide';
 
 export default function WarningLightScreen() {
   const { lightId } = useLocalSearchParams<{ lightId: string }>();
@@ -16,11 +16,9 @@ export default function WarningLightScreen() {
   return (
     <StackScreen title="Warning light">
       <LightHeading light={light} />
-      <AdviceCard
-        title={light.flashing ? 'If it stays on' : 'On or flashing'}
-        advice={light.steady}
-      />
-      {light.flashing && <AdviceCard title="If it flashes" advice={light.flashing} />}
+      {listAdvice(light).map(({ pattern, advice }) => (
+        <AdviceCard key={pattern} pattern={pattern} advice={advice} />
+      ))}
       <GuideDisclaimer />
       <Footnote>
         Most lights come on for a few seconds at startup. That is only a self-test.

@@ -12,7 +12,7 @@ export function ReminderProblem() {
       return (
         <Notice
           isAlert
-          tone="warning"
+          tone="accent"
           icon="bell-off-outline"
           title="Notifications are blocked"
           message="Allow them for Milewright in your phone's settings, and reminders will start."
@@ -23,7 +23,7 @@ export function ReminderProblem() {
       return (
         <Notice
           isAlert
-          tone="warning"
+          tone="accent"
           icon="bell-off-outline"
           title="Notifications aren't allowed yet"
           message="Reminders need your permission to reach you."
@@ -34,7 +34,7 @@ export function ReminderProblem() {
       return (
         <Notice
           isAlert
-          tone="warning"
+          tone="accent"
           title="Couldn't set your reminders"
           message="They may be missing or out of date."
           action={{ label: 'Try again', onPress: () => void retrySync() }}

@@ -4,7 +4,7 @@ import { AppText } from '@components/ui/AppText';
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
 import { SectionHeader } from '@components/ui/SectionHeader';
-import { radius } from '@constants/theme';
+import { radius, spacing } from '@constants/theme';
 import { usePalette } from '@context/AppearanceContext';
 import type { CalendarDate } from '@lib/domain/calendarDate';
 import type { Reminder } from '@lib/domain/reminders/reminder';
@@ -42,6 +42,7 @@ export function UpcomingReminders({ reminders }: { reminders: readonly Reminder[
             leading={<DateTile date={date} />}
             title={title}
             detail={body}
+            trailing={null}
             onPress={() => void openTarget(target)}
           />
         ))}
@@ -59,5 +60,5 @@ export function UpcomingReminders({ reminders }: { reminders: readonly Reminder[
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', minWidth: 44, padding: 4, borderRadius: radius.tile },
+  tile: { alignItems: 'center', minWidth: 44, padding: spacing.xs, borderRadius: radius.tile },
 });

@@ -10,7 +10,7 @@ import { formatMonthName } from '@lib/format/formatDate';
 import { formatOccurrences } from '@lib/format/summaryText';
 
 function describeService({ firstDate, occurrenceCount }: ExpectedService): string {
-  const relation = occurrenceCount === 1 ? 'around' : 'starting in';
+  const relation = occurrenceCount === 1 ? 'around' : 'from';
   return `${formatOccurrences(occurrenceCount)}, ${relation} ${formatMonthName(firstDate)}`;
 }
 
@@ -36,7 +36,7 @@ export function ExpectedServices({ outlook }: { outlook: ServiceOutlook }) {
       <Footnote>
         {isMissingForecast
           ? 'Services due by distance appear once your odometer readings show two weeks of driving.'
-          : 'Estimated from your schedule and how much you have driven lately.'}
+          : 'Estimated from your schedule and recent driving.'}
       </Footnote>
     </>
   );

@@ -31,7 +31,7 @@ function FailureNotice({ failure }: { failure: SummaryFailure }) {
   return (
     <Notice
       isAlert
-      tone="warning"
+      tone="accent"
       title="Couldn't save the summary"
       message="Free up some space on your phone, then try again."
     />

@@ -14,6 +14,7 @@ import { formatSummaryText } from '@lib/format/summaryText';
 
 import { ExpectedServices } from './ExpectedServices';
 import { NarrativeSection } from './NarrativeSection';
+import { SummaryPickers } from './SummaryPickers';
 import { ThemeList } from './ThemeList';
 import { useYearSummary } from './useYearSummary';
 import { YearOverview } from './YearOverview';
@@ -31,13 +32,13 @@ export function YearSummaryScreen({ vehicle }: { vehicle: Vehicle }) {
     );
   }
 
-  const overview = (
-    <YearOverview vehicle={vehicle} figures={figures} years={years} onYearChange={setYear} />
+  const pickers = (
+    <SummaryPickers vehicle={vehicle} year={figures.year} years={years} onYearChange={setYear} />
   );
   if (isYearEmpty(figures) && !summary) {
     return (
       <StackScreen title={TITLE}>
-        {overview}
+        {pickers}
         <EmptyState
           icon="calendar-blank-outline"
           title={`Nothing to sum up for ${figures.year}`}
@@ -59,7 +60,8 @@ export function YearSummaryScreen({ vehicle }: { vehicle: Vehicle }) {
       title={TITLE}
       headerAction={{ label: 'Share', icon: 'export-variant', onPress: () => void shareSummary() }}
     >
-      {overview}
+      {pickers}
+      <YearOverview vehicle={vehicle} figures={figures} />
       <NarrativeSection vehicle={vehicle} figures={figures} summary={summary} />
       {figures.spending.length > 0 && (
         <>

@@ -7,19 +7,26 @@ import { SEVERITY_BADGES } from '@constants/diagnoses';
 import { radius, spacing } from '@constants/theme';
 import type { LightAdvice } from '@constants/warningLights/warningLight';
 import { usePalette } from '@context/AppearanceContext';
+import type { LightPattern } from '@lib/domain/warningLightGuide';
 
 interface AdviceCardProps {
-  title: string;
+  pattern: LightPattern;
   advice: LightAdvice;
 }
 
-export function AdviceCard({ title, advice }: AdviceCardProps) {
+const PATTERN_TITLES: Record<LightPattern, string> = {
+  steady: 'If it stays on',
+  flashing: 'If it flashes',
+  either: 'On or flashing',
+};
+
+export function AdviceCard({ pattern, advice }: AdviceCardProps) {
   const { field } = usePalette();
   return (
     <Card>
       <View style={styles.header}>
         <AppText role="heading" variant="cardTitle">
-          {title}
+          {PATTERN_TITLES[pattern]}
         </AppText>
         <Badge {...SEVERITY_BADGES[advice.severity]} />
       </View>

@@ -1,6 +1,6 @@
 import { POWERTRAINS } from '@contracts/common';
 
-import { findWarningLight, searchWarningLights } from './warningLightGuide';
+import { findWarningLight, listAdvice, searchWarningLights } from './warningLightGuide';
 
 function searchIds(powertrain, query = '') {
   return searchWarningLights(powertrain, query).map((light) => light.id);
@@ -57,9 +57,14 @@ describe('search', () => {
   });
 });
 
-it('rates a flashing check engine light as more severe than a steady one', () => {
-  expect(findWarningLight('check-engine')).toMatchObject({
-    steady: { severity: 'soon' },
-    flashing: { severity: 'urgent' },
+describe('listAdvice', () => {
+  it.each([
+    ['check-engine', ['flashing', 'steady']],
+    ['tire-pressure', ['steady', 'flashing']],
+    ['oil-pressure', ['either']],
+  ])('orders the advice for %s as %j', (id, expectedPatterns) => {
+    expect(listAdvice(findWarningLight(id)).map(({ pattern }) => pattern)).toEqual(
+      expectedPatterns,
+    );
   });
 });

@@ -3,7 +3,7 @@ import { CHASSIS_LIGHTS } from '@constants/warningLights/chassisLights';
 import { DIESEL_LIGHTS } from '@constants/warningLights/dieselLights';
 import { ELECTRIC_LIGHTS } from '@constants/warningLights/electricLights';
 import { ENGINE_LIGHTS } from '@constants/warningLights/engineLights';
-import type { LampColor, WarningLight } from '@constants/warningLights/warningLight';
+import type { LampColor, LightAdvice, WarningLight } from '@constants/warningLights/warningLight';
 import type { Powertrain } from '@contracts/common';
 import { createSearchIndex, findMatches } from '@lib/format/search';
 
@@ -17,6 +17,13 @@ const LIGHT_DEFINITIONS = [
 
 export type WarningLightId = (typeof LIGHT_DEFINITIONS)[number]['id'];
 export type GuideEntry = WarningLight & { id: WarningLightId };
+
+export type LightPattern = 'steady' | 'flashing' | 'either';
+
+interface PatternAdvice {
+  pattern: LightPattern;
+  advice: LightAdvice;
+}
 
 const GUIDE_ENTRIES: readonly GuideEntry[] = LIGHT_DEFINITIONS;
 
@@ -39,4 +46,14 @@ export function findWarningLight(id: string): GuideEntry | undefined {
 export function searchWarningLights(powertrain: Powertrain, query: string): GuideEntry[] {
   const entries = GUIDE_ENTRIES.filter((entry) => entry.powertrains.includes(powertrain));
   return findMatches(createSearchIndex(entries, getSearchText), query);
+}
+
+/** Urgent advice comes first, so that it is read without scrolling. */
+export function listAdvice({ steady, flashing }: WarningLight): PatternAdvice[] {
+  if (!flashing) return [{ pattern: 'either', advice: steady }];
+  const adviceList: PatternAdvice[] = [
+    { pattern: 'steady', advice: steady },
+    { pattern: 'flashing', advice: flashing },
+  ];
+  return flashing.severity === 'urgent' ? adviceList.reverse() : adviceList;
 }

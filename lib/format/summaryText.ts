@@ -22,9 +22,10 @@ export function describeDistancePeriod({ startDate, endDate, isEstimated }: Year
   return `${formatMonthAndDay(startDate)} to ${formatMonthAndDay(endDate)}${isEstimated ? ', estimated' : ''}`;
 }
 
-/** "Once" or "3 times". */
+/** "Once", "Twice" or "3 times". */
 export function formatOccurrences(count: number): string {
-  return count === 1 ? 'Once' : formatCount(count, 'time');
+  if (count === 1) return 'Once';
+  return count === 2 ? 'Twice' : formatCount(count, 'time');
 }
 
 function formatList(heading: string, lines: readonly string[] = []): string | null {

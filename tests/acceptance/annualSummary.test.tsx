@@ -76,7 +76,7 @@ describe('figures', () => {
   it('are shown before any call', async () => {
     await openSummary();
     for (const text of [
-      '12,000',
+      '12,000 mi',
       '$500.00',
       '$420.00',
       'Recurring',
@@ -95,7 +95,7 @@ describe('figures', () => {
     ];
     await openSummary({ records: { trips } });
     await chooseYear(2022);
-    expect(await screen.findByText('8,500')).toBeOnTheScreen();
+    expect(await screen.findByText('8,500 mi')).toBeOnTheScreen();
   });
 
   it('follow the chosen vehicle', async () => {
