@@ -14,6 +14,29 @@ textarea {
   scrollbar-width: none;
 }
 
+/* react-native-web draws an outdated switch; these rules give it a phone's shape. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 15px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  position: absolute;
+  top: 3px;
+  left: 3px;
+  width: 24px !important;
+  height: 24px !important;
+  margin: 0 !important;
+  background: #fff !important;
+  box-shadow: none !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 23px;
+}
+
 /* In a desktop window, the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {

@@ -1,6 +1,14 @@
 // jest-expo mocks the native side of the Expo packages. These libraries need their own mocks.
 import 'react-native-gesture-handler/jestSetup';
 
+// Metro bundles this package's source. In its CommonJS build, Babel cannot find the worklets.
+jest.mock('react-native-gesture-handler', () =>
+  jest.requireActual('react-native-gesture-handler/src'),
+);
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
