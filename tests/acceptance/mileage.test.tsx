@@ -234,13 +234,13 @@ describe('rates', () => {
   test('removing an override returns to the IRS rate', async () => {
     await renderWithTrips([], {
       url: '/settings/mileage-rates',
-      settings: { rateOverridesByYear: { 2026: 67 } },
+      settings: { rateOverridesByYear: { 2026: 99 } },
     });
 
     await press('2026');
     await press('Remove my rate');
 
-    expect(screen.queryByText('67¢')).toBeNull();
+    expect(screen.queryByText('99¢')).toBeNull();
   });
 
   describe('in a year with no published rate', () => {
