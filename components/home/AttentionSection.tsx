@@ -16,10 +16,9 @@ const openSchedule = () => router.push('/schedule');
 export function AttentionSection({ vehicle }: { vehicle: Vehicle }) {
   const input = useVehicleStatus(vehicle);
   const dueStates = input.schedule.filter(({ status }) => status === 'due' || status === 'overdue');
-  const knownStates = input.schedule.filter((state) => !state.hasNoRecord);
-  const unknownCount = input.schedule.length - knownStates.length;
+  const unknownCount = input.schedule.filter((state) => state.hasNoRecord).length;
   const isAnythingDue = dueStates.length > 0;
-  const states = isAnythingDue ? dueStates : knownStates.slice(0, UPCOMING_ROW_COUNT);
+  const states = isAnythingDue ? dueStates : input.schedule.slice(0, UPCOMING_ROW_COUNT);
 
   return (
     <>

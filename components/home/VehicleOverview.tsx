@@ -45,7 +45,11 @@ export function VehicleOverview({ vehicle }: { vehicle: Vehicle }) {
         </View>
       </Touchable>
       <View style={styles.odometerRow}>
-        <Touchable accessibilityHint="Lists the readings" onPress={() => router.push('/odometer')}>
+        <Touchable
+          accessibilityHint="Lists the readings"
+          onPress={() => router.push('/odometer')}
+          style={styles.odometer}
+        >
           <View style={styles.figure}>
             <AppText variant="figure" tone="onFill">
               {formatNumber(getCurrentOdometer(odometerEntries))}
@@ -91,5 +95,7 @@ const styles = StyleSheet.create({
   },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   age: { flexDirection: 'row', alignItems: 'center' },
-  updateButton: { paddingHorizontal: spacing.lg, borderRadius: radius.pill },
+  // The button keeps its own width beside the odometer, and fills the line when it wraps.
+  odometer: { flexGrow: 100 },
+  updateButton: { flexGrow: 1, paddingHorizontal: spacing.lg, borderRadius: radius.pill },
 });

@@ -11,7 +11,7 @@ import { formatNumber } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
 import { isVehicleValueName, parsePageName } from '@lib/storage/valueNames';
 
-const MAX_ROW_COUNT = 10;
+const MAX_ROW_COUNT = 4;
 
 function UnreadableValueRow({ name }: { name: string }) {
   const page = parsePageName(name);
@@ -35,9 +35,12 @@ export function UnreadableValueList({ names }: { names: readonly string[] }) {
   const hiddenCount = names.length - MAX_ROW_COUNT;
   return (
     <RowGroup>
-      {names.slice(0, MAX_ROW_COUNT).map((name) => (
-        <UnreadableValueRow key={name} name={name} />
-      ))}
+      {[...names]
+        .sort()
+        .slice(0, MAX_ROW_COUNT)
+        .map((name) => (
+          <UnreadableValueRow key={name} name={name} />
+        ))}
       {hiddenCount > 0 && <ListRow title={`And ${formatNumber(hiddenCount)} more`} />}
     </RowGroup>
   );

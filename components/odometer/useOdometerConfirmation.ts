@@ -4,7 +4,7 @@ import { useToday } from '@hooks/useClock';
 import type { CalendarDate } from '@lib/domain/calendarDate';
 import { editDistance } from '@lib/domain/distance';
 import type { OdometerSource } from '@lib/domain/odometer';
-import type { OdometerConflict } from '@lib/domain/odometerConflict';
+import { getCorrectionTime, type OdometerConflict } from '@lib/domain/odometerConflict';
 import type { Odometer } from '@lib/domain/records/fields';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import { formatDistance } from '@lib/format/formatNumber';
@@ -75,8 +75,10 @@ export function useOdometerConfirmation(vehicle: Vehicle, source: OdometerSource
 
     const input = { source, date, value, replacedRecordId: previous?.id };
     const conflict = await checkOdometer(runtime, vehicle, input);
-    const answer = conflict ? await resolveConflict(conflict, typed) : 'keep';
-    if (answer === null) return false;
-    return answer === 'correct' ? { ...odometer, correctedAt: new Date().toISOString() } : odometer;
+    if (!conflict) return odometer;
+    const answer = await resolveConflict(conflict, typed);
+    if (answer === 'correct')
+      return { ...odometer, correctedAt: getCorrectionTime(conflict, Date.now()) };
+    return answer === 'keep' && odometer;
   };
 }

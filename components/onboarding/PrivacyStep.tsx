@@ -52,7 +52,7 @@ export function PrivacyStep({ onBack }: { onBack: () => void }) {
           Your records stay on this phone
         </AppText>
         <AppText tone="supporting">
-          There is no account. Vehicles, photos, receipts and trips are stored here, not with us.
+          There is no account. Vehicles, photos, receipts and trips are stored only here.
         </AppText>
       </View>
       <RowGroup>

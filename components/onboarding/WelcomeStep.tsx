@@ -1,51 +1,38 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
+import { Footnote } from '@components/ui/Footnote';
 import { ListRow } from '@components/ui/ListRow';
-import { Notice } from '@components/ui/Notice';
 import { RowGroup } from '@components/ui/RowGroup';
 import { Screen } from '@components/ui/screen/Screen';
-import { spacing } from '@constants/theme';
+
+import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
   return (
-    <Screen footer={<Button label="I understand, continue" onPress={onContinue} />}>
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="figure">
-          Milewright
-        </AppText>
-        <AppText variant="input" tone="supporting">
-          Car care that knows what powers your car.
-        </AppText>
-      </View>
+    <Screen
+      footer={
+        <>
+          <Footnote icon="information-outline">
+            Milewright is an aid to understanding and record-keeping, not a substitute for a
+            licensed mechanic.
+          </Footnote>
+          <Button label="I understand, continue" onPress={onContinue} />
+        </>
+      }
+    >
+      <WelcomeHero />
       <RowGroup>
         <ListRow
           icon="calendar-check-outline"
           title="Know what is due"
-          detail="A schedule for gas, diesel, hybrid, electric or fuel-cell"
+          detail="A schedule for your powertrain"
         />
-        <ListRow
-          icon="camera-outline"
-          title="Photograph a worry"
-          detail="Learn how urgent it is and what to tell a mechanic"
-        />
+        <ListRow icon="camera-outline" title="Photograph a worry" detail="Learn how urgent it is" />
         <ListRow
           icon="receipt-text-outline"
           title="Keep every record"
-          detail="Receipts, charging and a mileage log for tax time"
+          detail="Receipts, charging and tax miles"
         />
       </RowGroup>
-      <Notice message="Milewright is an aid to understanding and record-keeping, not a substitute for a licensed mechanic." />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingVertical: spacing.xl,
-  },
-});

@@ -17,7 +17,7 @@ import { saveRecord } from '@stores/recordActions';
 import { addCustomItem } from '@stores/scheduleActions';
 
 /** Each is due once a year in most places. */
-const SUGGESTED_TITLES = ['Registration', 'Inspection', 'Wiper blades', 'Insurance'];
+const SUGGESTED_TITLES = ['Registration', 'Inspection', 'Wiper blades'];
 
 interface ScheduleItemFormProps {
   vehicle: Vehicle;

@@ -44,6 +44,7 @@ function ScheduleRowFooter({ state, input }: { state: ScheduleState; input: Sche
           variant="tinted"
           size="small"
           onPress={openCompletionSheet}
+          style={styles.button}
         />
       )}
     </View>
@@ -74,5 +75,7 @@ export function ScheduleSection({ title, states, input }: ScheduleSectionProps) 
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, minWidth: 150 },
+  // The button keeps its own width beside the text, and fills the line when it wraps.
+  text: { flex: 100, minWidth: 150 },
+  button: { flexGrow: 1 },
 });

@@ -4,29 +4,28 @@ import { useIsReadOnly } from '@hooks/usePlan';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import { getCurrentOdometer } from '@lib/domain/odometer';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { getFullName } from '@lib/domain/vehicle';
+import { getShortName } from '@lib/domain/vehicle';
 import { formatDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
 
 import { getVehicleIcon } from './vehicleIcon';
 
-interface VehicleRowProps {
+interface VehicleSwitcherRowProps {
   vehicle: Vehicle;
-  isActive?: boolean;
+  isActive: boolean;
   onPress: () => void;
 }
 
-export function VehicleRow({ vehicle, isActive = false, onPress }: VehicleRowProps) {
+export function VehicleSwitcherRow({ vehicle, isActive, onPress }: VehicleSwitcherRowProps) {
   const { odometerEntries, schedule } = useVehicleStatus(vehicle);
   const isReadOnly = useIsReadOnly(vehicle.id);
   const overdueCount = schedule.filter(({ status }) => status === 'overdue').length;
   return (
     <ListRow
-      icon={getVehicleIcon(vehicle)}
+      icon={isActive ? 'check-bold' : getVehicleIcon(vehicle)}
       tone={isActive ? 'accent' : 'neutral'}
-      title={vehicle.nickname ?? getFullName(vehicle)}
+      title={getShortName(vehicle)}
       detail={joinDetails(
-        isActive && 'Showing now',
         formatDistance(getCurrentOdometer(odometerEntries), vehicle.unit),
         isReadOnly && 'Read-only',
       )}

@@ -10,7 +10,7 @@ import { useActiveVehicle, useData } from '@hooks/useData';
 import { activateVehicle } from '@stores/vehicleActions';
 
 import { useAddVehicle } from './useAddVehicle';
-import { VehicleRow } from './VehicleRow';
+import { VehicleSwitcherRow } from './VehicleSwitcherRow';
 
 export function VehicleSwitcherSheet({ onClose }: { onClose: () => void }) {
   const runtime = useRuntime();
@@ -42,7 +42,7 @@ export function VehicleSwitcherSheet({ onClose }: { onClose: () => void }) {
     >
       <RowGroup>
         {vehicles.map((vehicle) => (
-          <VehicleRow
+          <VehicleSwitcherRow
             key={vehicle.id}
             vehicle={vehicle}
             isActive={vehicle === activeVehicle}

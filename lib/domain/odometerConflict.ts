@@ -39,3 +39,8 @@ export function findOdometerConflict(
     ? { kind: 'implausibleIncrease', entry: previous }
     : null;
 }
+
+/** A correction must sort after the entry that it corrects, even if the clock was set back. */
+export function getCorrectionTime({ entry }: OdometerConflict, nowMs: number): string {
+  return new Date(Math.max(nowMs, Date.parse(entry.enteredAt) + 1)).toISOString();
+}

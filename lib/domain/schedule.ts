@@ -15,6 +15,7 @@ export type ScheduleStatus = (typeof STATUSES_BY_URGENCY)[number];
 
 const MILE_THRESHOLDS = { due: 500, dueSoon: 1_500 };
 const DAY_THRESHOLDS = { due: 14, dueSoon: 45 };
+const TYPICAL_MILES_PER_MONTH = 1_000;
 
 interface Urgency {
   status: ScheduleStatus;
@@ -152,9 +153,15 @@ export function deriveScheduleState(item: ScheduleItem, input: ScheduleInput): S
   };
 }
 
+function estimateIntervalMonths({ intervalDistance, intervalMonths }: ScheduleItem): number {
+  const miles = intervalDistance ? convertDistance(intervalDistance, 'mi') : Infinity;
+  return Math.min(miles / TYPICAL_MILES_PER_MONTH, intervalMonths ?? Infinity);
+}
+
 /** Returns the enabled items, the most urgent first. */
 export function deriveSchedule(input: ScheduleInput): ScheduleState[] {
   const enabledItems = input.records.scheduleItems.filter((item) => item.isEnabled);
-  const items = sortBy(enabledItems, (item) => item.title);
+  // On a newly added vehicle every share is equal, and the shortest interval is due first.
+  const items = sortBy(enabledItems, [estimateIntervalMonths, 'title']);
   return sortByUrgency(items.map((item) => deriveScheduleState(item, input)));
 }
