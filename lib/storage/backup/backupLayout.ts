@@ -5,7 +5,6 @@ import { UserFacingError } from '@lib/errors';
 
 import { JSON_ENTRY_NAME, PHOTO_DIRECTORY } from './exportFormat';
 import { assertEntryCount, assertJsonSize, assertPhotoSize, assertUnpackedSize } from './limits';
-import { FOREIGN_FILE_MESSAGE } from './parseExportJson';
 import type { ZipEntry } from './zipDirectory';
 
 /** A `..` segment, a leading slash or a drive letter. */
@@ -38,7 +37,11 @@ function findJsonEntry(entries: ZipEntry[]): ZipEntry {
   const [jsonEntry, ...otherJsonEntries] = entries.filter(({ path }) =>
     `/${path}`.endsWith(`/${JSON_ENTRY_NAME}`),
   );
-  if (!jsonEntry) throw new UserFacingError(FOREIGN_FILE_MESSAGE);
+  if (!jsonEntry) {
+    throw new UserFacingError(
+      `This ZIP file isn't a Milewright backup: it has no "${JSON_ENTRY_NAME}".`,
+    );
+  }
   if (otherJsonEntries.length > 0) {
     throw new UserFacingError('This ZIP file holds more than one backup. Zip only one of them.');
   }

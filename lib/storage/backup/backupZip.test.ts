@@ -153,6 +153,13 @@ describe('bad input', () => {
     await expect(openBytes(zipBytes)).rejects.toThrow('records in this backup are damaged');
   });
 
+  test('JSON with one changed digit', async () => {
+    const bytes = zipSync(files, { level: 0 });
+    bytes[Buffer.from(bytes).indexOf('8000')] ^= 1;
+
+    await expect(openBytes(bytes)).rejects.toThrow('records in this backup are damaged');
+  });
+
   test('an archive of another app', async () => {
     const bytes = zipSync({ 'data.json': strToU8('{}') });
 

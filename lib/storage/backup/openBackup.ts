@@ -9,7 +9,7 @@ import { resolveBackupLayout } from './backupLayout';
 import { type ExportData, getPhotoEntryName } from './exportFormat';
 import { assertJsonSize } from './limits';
 import { parseExportJson } from './parseExportJson';
-import { unpackZipEntry } from './unpackZipEntry';
+import { matchesChecksum, unpackZipEntry } from './unpackZipEntry';
 import { isZipFile, readZipDirectory } from './zipDirectory';
 
 /** A validated file. It stays usable until the `PickedFile` is released. */
@@ -18,7 +18,7 @@ export interface Backup {
   data: ExportData;
   /** The photos that a record refers to and the file holds undamaged. */
   intactPhotoIds: string[];
-  /** Returns null when the photo is missing or damaged. */
+  /** Reads one of `intactPhotoIds`, without repeating its checksum. */
   readPhoto(photoId: string): Promise<Uint8Array | null>;
 }
 
@@ -32,7 +32,7 @@ async function openZip(file: PickedFile, reportProgress: ProgressReporter): Prom
   const { jsonEntry, photoEntries } = resolveBackupLayout(await readZipDirectory(file));
 
   const jsonBytes = await unpackZipEntry(file, jsonEntry, () => reportProgress(INITIAL_PROGRESS));
-  if (!jsonBytes) {
+  if (!jsonBytes || !matchesChecksum(jsonBytes, jsonEntry)) {
     throw new UserFacingError('The records in this backup are damaged. Copy or download it again.');
   }
   const data = await parseExportJson(jsonBytes, reportProgress);
@@ -45,7 +45,9 @@ async function openZip(file: PickedFile, reportProgress: ProgressReporter): Prom
   const photoIds = uniq(listPhotoIds(data.records));
   const intactPhotoIds: string[] = [];
   for (const [index, photoId] of photoIds.entries()) {
-    if (await readPhoto(photoId)) intactPhotoIds.push(photoId);
+    const entry = photoEntries.get(getPhotoEntryName(photoId));
+    const bytes = entry && (await unpackZipEntry(file, entry));
+    if (bytes && matchesChecksum(bytes, entry)) intactPhotoIds.push(photoId);
     await reportProgress({
       step: 'photos',
       completedCount: index + 1,

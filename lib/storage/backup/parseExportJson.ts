@@ -6,7 +6,7 @@ import type { ProgressReporter } from '@lib/progress';
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportData } from './exportFormat';
 import { validateExport } from './validateExport';
 
-export const FOREIGN_FILE_MESSAGE = "This file isn't a Milewright backup or export.";
+const FOREIGN_FILE_MESSAGE = "This file isn't a Milewright backup or export.";
 
 const formatSchema = z.looseObject({ format: z.literal(EXPORT_FORMAT) });
 

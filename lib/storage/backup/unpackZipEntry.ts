@@ -1,5 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
-import noop from 'lodash/noop';
+import { buf as calculateCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import type { PickedFile } from '@lib/services/FilePicker';
 
@@ -8,9 +8,41 @@ import { readDataOffset, type ZipEntry } from './zipDirectory';
 /** Deflate expands at most about 1,000 times, which bounds the output of one chunk to 32 MB. */
 const CHUNK_BYTES = 32 * 1024;
 
+/** No compressor doubles its input, so a larger entry is damaged and is not worth reading. */
+function hasPlausibleSize({ packedByteCount, unpackedByteCount }: ZipEntry): boolean {
+  return packedByteCount <= 2 * unpackedByteCount + CHUNK_BYTES;
+}
+
+async function inflateEntry(
+  file: PickedFile,
+  entry: ZipEntry,
+  dataOffset: number,
+  afterChunk?: () => Promise<void>,
+): Promise<Uint8Array | null> {
+  const content = new Uint8Array(entry.unpackedByteCount);
+  let byteCount = 0;
+  const inflater = new Inflate((chunk) => {
+    // Throws a RangeError when the content exceeds the declared size.
+    content.set(chunk, byteCount);
+    byteCount += chunk.length;
+  });
+
+  for (let offset = 0; offset < entry.packedByteCount; offset += CHUNK_BYTES) {
+    const length = Math.min(CHUNK_BYTES, entry.packedByteCount - offset);
+    const chunk = await file.readBytes(dataOffset + offset, length);
+    try {
+      inflater.push(chunk, offset + length === entry.packedByteCount);
+    } catch {
+      return null;
+    }
+    await afterChunk?.();
+  }
+  return content.subarray(0, byteCount);
+}
+
 /**
- * Returns the content of `entry`, or null when it is damaged. Unpacking stops at the first byte
- * beyond the declared size, so a limit on declared sizes also holds for the real bytes.
+ * Returns the content of `entry`, or null when it is malformed. Content beyond the declared size
+ * counts as malformed, so a limit on declared sizes also holds for the real bytes.
  */
 export async function unpackZipEntry(
   file: PickedFile,
@@ -18,30 +50,14 @@ export async function unpackZipEntry(
   afterChunk?: () => Promise<void>,
 ): Promise<Uint8Array | null> {
   const dataOffset = await readDataOffset(file, entry);
-  if (dataOffset === null || dataOffset + entry.packedByteCount > file.byteCount) return null;
+  if (dataOffset === null || !hasPlausibleSize(entry)) return null;
+  const content = entry.isDeflated
+    ? await inflateEntry(file, entry, dataOffset, afterChunk)
+    : await file.readBytes(dataOffset, entry.packedByteCount);
+  return content?.length === entry.unpackedByteCount ? content : null;
+}
 
-  const content = new Uint8Array(entry.unpackedByteCount);
-  // fflate exposes its CRC-32 only through this class, which also counts the bytes.
-  const checksum = new ZipPassThrough(entry.path);
-  checksum.ondata = noop;
-  function appendContent(chunk: Uint8Array, isFinal: boolean): void {
-    // Throws a RangeError when the content exceeds the declared size.
-    content.set(chunk, checksum.size);
-    checksum.push(chunk, isFinal);
-  }
-  const decoder = entry.isDeflated ? new Inflate(appendContent) : { push: appendContent };
-
-  for (let offset = 0; offset < entry.packedByteCount; offset += CHUNK_BYTES) {
-    const length = Math.min(CHUNK_BYTES, entry.packedByteCount - offset);
-    const chunk = await file.readBytes(dataOffset + offset, length);
-    try {
-      decoder.push(chunk, offset + length === entry.packedByteCount);
-    } catch {
-      return null;
-    }
-    await afterChunk?.();
-  }
-
-  const isIntact = checksum.size === content.length && checksum.crc >>> 0 === entry.crc;
-  return isIntact ? content : null;
+/** This is the slowest part of reading a backup, so callers check each entry only once. */
+export function matchesChecksum(content: Uint8Array, entry: ZipEntry): boolean {
+  return calculateCrc32(content) === entry.crc;
 }

@@ -1,4 +1,5 @@
-import { type DeflateOptions, Zip, ZipDeflate } from 'fflate';
+import { buf as calculateCrc32 } from 'crc-32';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 import uniq from 'lodash/uniq';
 
 import { listPhotoIds } from '@lib/domain/records/collections';
@@ -10,18 +11,23 @@ import { type ExportData, getPhotoEntryName, JSON_ENTRY_NAME } from './exportFor
 import { assertEntryCount, assertPhotoSize, assertUnpackedSize } from './limits';
 import { writeExportJson } from './writeExportJson';
 
-const JSON_COMPRESSION: DeflateOptions = { level: 1 };
-/**
- * JPEG does not shrink. Level 0 is used in place of a stored entry because some unzip tools cannot
- * find the end of a stored entry whose size follows its data.
- */
-const PHOTO_COMPRESSION: DeflateOptions = { level: 0 };
-
 export interface BackupZipResult {
   byteCount: number;
   photoCount: number;
   /** Photos that a record refers to and the phone does not have. */
   missingPhotoCount: number;
+}
+
+/** JPEG does not shrink. fflate's ZipPassThrough would do the same with a slower checksum. */
+function addStoredEntry(zip: Zip, filename: string, bytes: Uint8Array): void {
+  const entry: ZipInputFile = {
+    filename,
+    size: bytes.length,
+    crc: calculateCrc32(bytes),
+    compression: 0,
+  };
+  zip.add(entry);
+  entry.ondata?.(null, bytes.slice(), true);
 }
 
 /** Holds one photo in memory at a time. */
@@ -40,13 +46,9 @@ export async function writeBackupZip(
     result.byteCount += chunk.length;
     writeChunk(chunk);
   });
-  function addEntry(name: string, compression: DeflateOptions): ZipDeflate {
-    const entry = new ZipDeflate(name, compression);
-    zip.add(entry);
-    return entry;
-  }
 
-  const jsonEntry = addEntry(JSON_ENTRY_NAME, JSON_COMPRESSION);
+  const jsonEntry = new ZipDeflate(JSON_ENTRY_NAME, { level: 1 });
+  zip.add(jsonEntry);
   let unpackedByteCount = await writeExportJson(
     data,
     (chunk) => jsonEntry.push(chunk),
@@ -60,7 +62,7 @@ export async function writeBackupZip(
       unpackedByteCount += bytes.length;
       assertPhotoSize(bytes.length);
       assertUnpackedSize(unpackedByteCount);
-      addEntry(getPhotoEntryName(photoId), PHOTO_COMPRESSION).push(bytes, true);
+      addStoredEntry(zip, getPhotoEntryName(photoId), bytes);
       result.photoCount += 1;
     } else {
       result.missingPhotoCount += 1;

@@ -24,6 +24,7 @@ const UNSUPPORTED_MESSAGE =
 export interface ZipEntry {
   path: string;
   isDeflated: boolean;
+  /** Signed, as the crc-32 package returns it. */
   crc: number;
   packedByteCount: number;
   unpackedByteCount: number;
@@ -76,7 +77,7 @@ function parseCentralHeader(directory: DataView, offset: number) {
     // Windows PowerShell writes backslashes.
     path: strFromU8(pathBytes).replaceAll('\\', '/'),
     isDeflated: method === DEFLATE_METHOD,
-    crc: readUint32(16),
+    crc: directory.getInt32(offset + 16, true),
     packedByteCount: readUint32(20),
     unpackedByteCount: readUint32(24),
     headerOffset: readUint32(42),
