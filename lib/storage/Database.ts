@@ -19,6 +19,7 @@ import type { KeyValueStore } from '@lib/services/KeyValueStore';
 import { AtomicStore } from './AtomicStore';
 import { type Change, isVehicleRemoved } from './Change';
 import { type PageDraft, PageTable } from './PageTable';
+import { parseStoredJson } from './parseStoredJson';
 import {
   getDocumentValueName,
   getOwnerVehicleId,
@@ -28,14 +29,6 @@ import {
   type PageAddress,
   parsePageName,
 } from './valueNames';
-
-function parseJson<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
-  try {
-    return text === null ? null : schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
 
 /** Validates before writing, so that the app never stores what it could not load. */
 function serialize<Value>(value: Value, schema: z.ZodType<Value>): string {
@@ -138,7 +131,7 @@ export class Database {
     const texts = await this.store.read(names);
     const valuesByName = new Map<string, Value>();
     names.forEach((name, index) => {
-      const value = parseJson(texts[index] ?? null, schema);
+      const value = parseStoredJson(texts[index], schema);
       if (value === null) this.unreadableNames.add(name);
       else valuesByName.set(name, value);
     });
