@@ -45,6 +45,9 @@ const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/*.test.tsx'];
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createAppProject('unit', 'ios', [
       '<rootDir>/{components,constants,context,contracts,dev,hooks,lib,modules,plugins,stores}/**/*.test.{ts,tsx}',
