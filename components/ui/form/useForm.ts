@@ -1,4 +1,4 @@
-import { type FormikErrors, type FormikProps, type FormikValues, setIn, useFormik } from 'formik';
+import { type FormikProps, type FormikValues, setIn, useFormik } from 'formik';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
@@ -29,12 +29,15 @@ export interface FormProps<Values extends FormikValues, Parsed, Result> {
 const SAVE_FAILURE_MESSAGE = "Couldn't save. What you entered is still here, so try again.";
 const DELETE_FAILURE_MESSAGE = "Couldn't delete. Try again.";
 
-function toFormikErrors<Values>(issues: z.core.$ZodIssue[]): FormikErrors<Values> {
-  // Right to left, so that the first issue of a field wins.
-  return issues.reduceRight<FormikErrors<Values>>(
-    (errors, { path, message }) => setIn(errors, path.join('.'), message) as FormikErrors<Values>,
-    {},
-  );
+/** Returns each message at its field's path, as Formik expects. */
+function findErrors(schema: z.ZodType, values: unknown): object {
+  const issues = schema.safeParse(values).error?.issues ?? [];
+  let errors = {};
+  // In reverse, so that the first issue of a field wins.
+  for (const { path, message } of [...issues].reverse()) {
+    errors = setIn(errors, path.join('.'), message) as object;
+  }
+  return errors;
 }
 
 export type Form<Values extends FormikValues> = ReturnType<
@@ -59,7 +62,7 @@ export function useForm<Values extends FormikValues, Parsed, Result>(
     initialValues,
     validateOnBlur: false,
     validateOnChange: hasShownErrors,
-    validate: (values) => toFormikErrors(schema.safeParse(values).error?.issues ?? []),
+    validate: (values): object => findErrors(schema, values),
     onSubmit: async (values) => {
       const result = await onSubmit(schema.parse(values), values);
       if (result === false) return;
