@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { EmptyState } from '@components/ui/EmptyState';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 
-export default function NotFoundScreen() {
+export default function NotFoundRoute() {
   return (
     <StackScreen title="Not found">
       <EmptyState

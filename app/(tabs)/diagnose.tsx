@@ -13,7 +13,7 @@ import type { Vehicle } from '@lib/domain/records/vehicle';
 
 const TITLE = 'Diagnose';
 
-function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
+function DiagnoseScreen({ vehicle }: { vehicle: Vehicle }) {
   const pending = useDiagnosisState((state) => state.pending);
   const isReadOnly = useIsReadOnly(vehicle.id);
 
@@ -45,14 +45,14 @@ function VehicleDiagnose({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
-export default function DiagnoseScreen() {
+export default function DiagnoseRoute() {
   return (
     <ActiveVehicleRoute
       isTab
       title={TITLE}
       emptyMessage="Each diagnosis is tailored to your vehicle and its powertrain."
     >
-      {(vehicle) => <VehicleDiagnose vehicle={vehicle} />}
+      {(vehicle) => <DiagnoseScreen vehicle={vehicle} />}
     </ActiveVehicleRoute>
   );
 }

@@ -7,7 +7,8 @@ import { usePalette } from '@context/AppearanceContext';
 import { AppText } from './AppText';
 
 interface BarChartProps {
-  bars: readonly { label: string; value: number }[];
+  /** `valueLabel` is drawn above its bar. */
+  bars: readonly { label: string; value: number; valueLabel?: string }[];
   highlightedIndex?: number;
   /** What a screen reader says in place of the chart. */
   summary: string;
@@ -17,6 +18,20 @@ const PLOT_HEIGHT = 60;
 // An empty month keeps a sliver, so that the axis stays readable.
 const MIN_BAR_HEIGHT = 3;
 
+function BarLabel({ text }: { text: string }) {
+  return (
+    <AppText
+      variant="caption"
+      tone="tertiary"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 export function BarChart({ bars, highlightedIndex, summary }: BarChartProps) {
   const { chartBar, fill } = usePalette();
   const scaleHeight = scaleLinear()
@@ -25,8 +40,9 @@ export function BarChart({ bars, highlightedIndex, summary }: BarChartProps) {
     .clamp(true);
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      {bars.map(({ label, value }, index) => (
+      {bars.map(({ label, value, valueLabel }, index) => (
         <View key={index} style={styles.column}>
+          {valueLabel ? <BarLabel text={valueLabel} /> : null}
           <View
             style={[
               styles.bar,
@@ -36,15 +52,7 @@ export function BarChart({ bars, highlightedIndex, summary }: BarChartProps) {
               },
             ]}
           />
-          <AppText
-            variant="caption"
-            tone="tertiary"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
-            {label}
-          </AppText>
+          <BarLabel text={label} />
         </View>
       ))}
     </View>

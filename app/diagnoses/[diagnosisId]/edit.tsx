@@ -9,7 +9,7 @@ import { MAX_NOTE_LENGTH } from '@contracts/diagnose';
 import { diagnosisEditSchema } from '@lib/format/diagnosisForm';
 import { saveRecord } from '@stores/recordActions';
 
-export default function EditDiagnosisScreen() {
+export default function EditDiagnosisRoute() {
   const runtime = useRuntime();
   const { diagnosisId } = useLocalSearchParams<{ diagnosisId: string }>();
   return (

@@ -8,7 +8,7 @@ import { RecordRoute } from '@components/records/RecordRoute';
 import { Notice } from '@components/ui/Notice';
 import { TextCard } from '@components/ui/TextCard';
 
-export default function DiagnosisScreen() {
+export default function DiagnosisRoute() {
   const { diagnosisId } = useLocalSearchParams<{ diagnosisId: string }>();
   return (
     <RecordRoute collection="diagnoses" recordId={diagnosisId}>
