@@ -2,7 +2,7 @@ import { AlreadyProScreen } from '@components/paywall/AlreadyProScreen';
 import { OfferScreen } from '@components/paywall/OfferScreen';
 import { usePaywallExit } from '@components/paywall/usePaywallExit';
 
-export default function PaywallScreen() {
+export default function PaywallRoute() {
   const { isAlreadyPro, leavePaywall } = usePaywallExit();
   return isAlreadyPro ? <AlreadyProScreen onContinue={leavePaywall} /> : <OfferScreen />;
 }

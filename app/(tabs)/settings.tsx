@@ -8,7 +8,7 @@ import { ReportsSection } from '@components/settings/ReportsSection';
 import { PendingPurchaseNotice } from '@components/subscription/PendingPurchaseNotice';
 import { VehicleTabScreen } from '@components/vehicles/VehicleTabScreen';
 
-export default function SettingsScreen() {
+export default function SettingsRoute() {
   return (
     <VehicleTabScreen title="Settings">
       <PlanCard />

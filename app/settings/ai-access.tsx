@@ -8,7 +8,7 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { SENT_FIELDS } from '@constants/sentFields';
 import { useServices } from '@context/ServicesContext';
 
-export default function AiAccessScreen() {
+export default function AiAccessRoute() {
   const { providerName } = useServices().aiClient;
   return (
     <StackScreen title="AI access">

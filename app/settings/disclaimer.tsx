@@ -1,6 +1,6 @@
 import { ProseScreen } from '@components/ui/screen/ProseScreen';
 import { DISCLAIMER } from '@constants/legal/disclaimer';
 
-export default function DisclaimerScreen() {
+export default function DisclaimerRoute() {
   return <ProseScreen title="Disclaimer" {...DISCLAIMER} />;
 }

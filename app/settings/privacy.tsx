@@ -5,7 +5,7 @@ import { ProseScreen } from '@components/ui/screen/ProseScreen';
 import { getPrivacyNotice } from '@constants/legal/privacyNotice';
 import { useServices } from '@context/ServicesContext';
 
-export default function PrivacyScreen() {
+export default function PrivacyRoute() {
   const { providerName } = useServices().aiClient;
   return (
     <ProseScreen title="Privacy notice" {...getPrivacyNotice(providerName)}>

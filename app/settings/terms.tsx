@@ -2,7 +2,7 @@ import { ProseScreen } from '@components/ui/screen/ProseScreen';
 import { getTerms } from '@constants/legal/terms';
 import { useServices } from '@context/ServicesContext';
 
-export default function TermsScreen() {
+export default function TermsRoute() {
   const { storeName } = useServices().billing;
   return <ProseScreen title="Terms of use" {...getTerms(storeName)} />;
 }

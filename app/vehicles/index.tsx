@@ -6,7 +6,7 @@ import { ManagedVehicle } from '@components/vehicleList/ManagedVehicle';
 import { useAddVehicle } from '@components/vehicles/useAddVehicle';
 import { useData } from '@hooks/useData';
 
-export default function VehiclesScreen() {
+export default function VehiclesRoute() {
   const vehicles = useData((state) => state.vehicles);
   const addAction = { label: 'Add vehicle', icon: 'plus', onPress: useAddVehicle() } as const;
 

@@ -8,7 +8,6 @@ import { usePalette } from '@context/AppearanceContext';
 import type { PlanId } from '@contracts/verifySubscription';
 import { calculateAnnualSavingsPercent } from '@lib/domain/subscription';
 import { PLAN_LABELS } from '@lib/format/formatSubscription';
-import { joinDetails } from '@lib/format/joinDetails';
 import type { Offer } from '@lib/services/Billing';
 
 interface PlanPickerProps {
@@ -46,9 +45,16 @@ export function PlanPicker({ offers, selectedPlanId, isDisabled, onSelect }: Pla
               tone={isSelected ? 'accent' : 'tertiary'}
             />
             <View style={styles.text}>
-              <AppText variant="rowTitle">{name}</AppText>
+              <View style={styles.nameRow}>
+                <AppText variant="rowTitle">{name}</AppText>
+                {hasSavings && (
+                  <AppText variant="badge" tone="accent">
+                    Save {savingsPercent}%
+                  </AppText>
+                )}
+              </View>
               <AppText variant="detail" tone="supporting">
-                {joinDetails(billing, hasSavings && `save ${savingsPercent}%`)}
+                {billing}
               </AppText>
             </View>
             <AppText variant="stat" align="right" style={styles.price}>
@@ -74,5 +80,11 @@ const styles = StyleSheet.create({
   },
   selectedPlan: { borderWidth: 2, paddingVertical: spacing.md, paddingHorizontal: spacing.lg - 1 },
   text: { flex: 1, gap: 1 },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   price: { maxWidth: '50%' },
 });

@@ -6,8 +6,7 @@ const PENDING_NOTICE_PROPS = { tone: 'accent', icon: 'clock-outline', isAlert: t
 
 export const UNCONFIRMED_PURCHASE_TEXT = {
   title: 'Purchase pending',
-  message:
-    "You've paid, but we couldn't confirm it yet. We'll try again each time you open the app.",
+  message: "You've paid, but we couldn't confirm it yet. We try again whenever you open the app.",
 };
 
 export function PendingPurchaseNotice() {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { Footnote } from '@components/ui/Footnote';
 import { Notice } from '@components/ui/Notice';
 import { useData } from '@hooks/useData';
 import { useIsPro } from '@hooks/usePlan';
@@ -7,13 +8,19 @@ import { useCanChooseFreeVehicle } from '@hooks/useSubscriptionStatus';
 import { getFreeVehicle } from '@lib/domain/plan';
 import { getShortName } from '@lib/domain/vehicle';
 
-/** Explains why vehicles are read-only. Renders nothing while all of them are editable. */
+/** Explains the one-vehicle limit. Renders nothing on Pro. */
 export function FreePlanNotice() {
   const isPro = useIsPro();
   const canChoose = useCanChooseFreeVehicle();
   const freeVehicle = useData(getFreeVehicle);
   const hasExtraVehicles = useData((state) => state.vehicles.length > 1);
-  if (isPro || !hasExtraVehicles || !freeVehicle) return null;
+  if (isPro || !freeVehicle) return null;
+  if (!hasExtraVehicles)
+    return (
+      <Footnote icon="information-outline">
+        Free covers one vehicle. Adding more takes Pro.
+      </Footnote>
+    );
 
   const summary = `${getShortName(freeVehicle)} is editable. The rest are read-only, with every record kept.`;
   return (

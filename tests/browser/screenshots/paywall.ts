@@ -11,7 +11,7 @@ export const screens: ScreenState[] = [
   {
     ...paywall,
     name: 'loading',
-    arrange({ billing }) {
+    arrange: ({ billing }) => {
       billing.responseDelay = new Promise(() => {});
     },
   },
