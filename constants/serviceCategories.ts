@@ -17,7 +17,7 @@ export const SERVICE_CATEGORY_LABELS: Record<ServiceCategory, string> = {
 export const SERVICE_CATEGORY_ICONS: Record<ServiceCategory, IconName> = {
   oil: 'oil',
   tires: 'tire',
-  brakes: 'car-brake-hold',
+  brakes: 'disc',
   battery: 'car-battery',
   fluids: 'water-outline',
   filters: 'air-filter',

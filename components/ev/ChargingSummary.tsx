@@ -6,9 +6,6 @@ import { BarChart } from '@components/ui/BarChart';
 import { Card } from '@components/ui/Card';
 import { StatRow } from '@components/ui/StatRow';
 import { TextButton } from '@components/ui/TextButton';
-import { CHARGING_LOCATIONS } from '@constants/chargingLocations';
-import { spacing } from '@constants/theme';
-import { usePalette } from '@context/AppearanceContext';
 import type { CalendarDate } from '@lib/domain/calendarDate';
 import {
   calculateChargingTotals,
@@ -21,6 +18,8 @@ import { formatMonthName, formatShortMonthName } from '@lib/format/formatDate';
 import { formatEnergy, formatEnergyPrice } from '@lib/format/formatEv';
 import { formatCents, formatNumber } from '@lib/format/formatNumber';
 
+import { LocationPrices } from './LocationPrices';
+
 interface ChargingSummaryProps {
   sessions: readonly ChargingSession[];
   /** The chart ends with this date's month. */
@@ -30,28 +29,26 @@ interface ChargingSummaryProps {
 const CHART_MONTH_COUNT = 6;
 const UNKNOWN = '–';
 
-const formatCost = ({ costCents }: ChargingTotals) =>
-  costCents === null ? UNKNOWN : formatCents(costCents);
-const formatPrice = ({ centsPerKwh }: ChargingTotals) =>
-  centsPerKwh === null ? UNKNOWN : formatEnergyPrice(centsPerKwh);
-
 const ENERGY_METRIC = {
   title: 'Energy by month',
   switchLabel: 'Show cost',
   getValue: (totals: ChargingTotals) => totals.kwh,
   formatValue: formatEnergy,
+  formatBarValue: (kwh: number) => formatNumber(kwh),
 };
 const COST_METRIC = {
   title: 'Cost by month',
   switchLabel: 'Show energy',
   getValue: (totals: ChargingTotals) => totals.costCents ?? 0,
   formatValue: formatCents,
+  formatBarValue: (cents: number) => `$${formatNumber(cents / 100)}`,
 };
 
 export function ChargingSummary({ sessions, latestDate }: ChargingSummaryProps) {
-  const { border } = usePalette();
   const [showsCost, setShowsCost] = useState(false);
-  const { title, switchLabel, getValue, formatValue } = showsCost ? COST_METRIC : ENERGY_METRIC;
+  const { title, switchLabel, getValue, formatValue, formatBarValue } = showsCost
+    ? COST_METRIC
+    : ENERGY_METRIC;
   const { totals, months, locations } = useMemo(
     () => ({
       totals: calculateChargingTotals(sessions),
@@ -60,6 +57,7 @@ export function ChargingSummary({ sessions, latestDate }: ChargingSummaryProps) 
     }),
     [sessions, latestDate],
   );
+  const { kwh, costCents, centsPerKwh } = totals;
   const monthSummaries = months.map(
     (month) => `${formatMonthName(month.monthKey)} ${formatValue(getValue(month))}`,
   );
@@ -68,9 +66,12 @@ export function ChargingSummary({ sessions, latestDate }: ChargingSummaryProps) 
     <Card>
       <StatRow
         stats={[
-          { value: formatNumber(totals.kwh), label: 'Total kWh' },
-          { value: formatCost(totals), label: 'Spent' },
-          { value: formatPrice(totals), label: 'Per kWh' },
+          { value: formatNumber(kwh, kwh < 100 ? 'compact' : 'whole'), label: 'Total kWh' },
+          { value: costCents === null ? UNKNOWN : formatCents(costCents), label: 'Spent' },
+          {
+            value: centsPerKwh === null ? UNKNOWN : formatEnergyPrice(centsPerKwh),
+            label: 'Per kWh',
+          },
         ]}
       />
       <View style={styles.titleRow}>
@@ -83,24 +84,12 @@ export function ChargingSummary({ sessions, latestDate }: ChargingSummaryProps) 
         bars={months.map((month) => ({
           label: formatShortMonthName(month.monthKey),
           value: getValue(month),
+          valueLabel: getValue(month) > 0 ? formatBarValue(getValue(month)) : undefined,
         }))}
         highlightedIndex={CHART_MONTH_COUNT - 1}
         summary={`${title}: ${monthSummaries.join(', ')}`}
       />
-      {totals.centsPerKwh !== null && (
-        <View style={[styles.locations, { borderColor: border }]}>
-          {locations.map((location) => (
-            <View key={location.locationType} accessible style={styles.location}>
-              <AppText variant="caption" tone="supporting">
-                {CHARGING_LOCATIONS[location.locationType].label}
-              </AppText>
-              <AppText variant="label">
-                {location.centsPerKwh === null ? UNKNOWN : `${formatPrice(location)}/kWh`}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+      {locations.length > 1 && centsPerKwh !== null && <LocationPrices locations={locations} />}
     </Card>
   );
 }
@@ -112,12 +101,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  locations: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
-  location: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { EMPTY_LINE_ITEM } from '@lib/forms/serviceFormValues';
 
-import { LineItemRow } from './LineItemRow';
+import { LineItemInputs } from './LineItemInputs';
 import { useLineItems } from './useLineItems';
 
 export function LineItemsField() {
@@ -22,7 +22,7 @@ export function LineItemsField() {
       <SectionHeader title="Line items" />
       <RowGroup>
         {items.map((_, index) => (
-          <LineItemRow
+          <LineItemInputs
             key={index}
             index={index}
             autoFocus={index === addedIndex}

@@ -8,7 +8,7 @@ import { FormTextField } from '@components/ui/form/FormTextField';
 import type { StackHeaderProps } from '@components/ui/screen/StackScreen';
 import { useRuntime } from '@context/RuntimeContext';
 import { useToday } from '@hooks/useClock';
-import { useRecords } from '@hooks/useData';
+import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import type { Completion, ServiceRecord } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import {
@@ -23,6 +23,7 @@ import { LineItemsField } from './LineItemsField';
 import { ReceiptPhotoField } from './ReceiptPhotoField';
 import { ScheduleItemsField } from './ScheduleItemsField';
 import { TotalField } from './TotalField';
+import { useDuplicateConfirmation } from './useDuplicateConfirmation';
 
 interface ServiceRecordFormProps extends Pick<StackHeaderProps, 'title' | 'headerAction'> {
   vehicle: Vehicle;
@@ -48,10 +49,13 @@ export function ServiceRecordForm({
 }: ServiceRecordFormProps) {
   const runtime = useRuntime();
   const today = useToday();
+  const confirmIfDuplicate = useDuplicateConfirmation(vehicle.id, record);
   const confirmOdometer = useOdometerConfirmation(vehicle, 'serviceRecords');
-  const scheduleItems = useRecords(vehicle.id, 'scheduleItems').filter((item) => item.isEnabled);
+  const scheduleItems = useVehicleStatus(vehicle).schedule.map(({ item }) => item);
 
   async function saveFields({ odometer: value, ...fields }: ServiceFormOutput) {
+    if (!(await confirmIfDuplicate(fields))) return false;
+
     const { date } = fields;
     const previous = record ?? completion;
     const odometer = value === null ? null : await confirmOdometer({ date, value, previous });
@@ -82,7 +86,7 @@ export function ServiceRecordForm({
         <FormTextField name="odometer" label="Odometer" keypad="whole" suffix={vehicle.unit} />
       </Columns>
       <LineItemsField />
-      <TotalField vehicleId={vehicle.id} editedRecordId={record?.id} />
+      <TotalField />
       <ScheduleItemsField items={scheduleItems} />
     </FormScreen>
   );

@@ -4,21 +4,19 @@ import { StoredPhoto } from '@components/photos/Photo';
 import { RecordDetailScreen } from '@components/records/RecordDetailScreen';
 import { Badge } from '@components/ui/Badge';
 import { Card } from '@components/ui/Card';
-import { DetailRow } from '@components/ui/DetailRow';
 import { HeadlineFigure } from '@components/ui/HeadlineFigure';
-import { ListRow } from '@components/ui/ListRow';
-import { RowGroup } from '@components/ui/RowGroup';
 import { SectionHeader } from '@components/ui/SectionHeader';
-import { SERVICE_CATEGORY_ICONS, SERVICE_CATEGORY_LABELS } from '@constants/serviceCategories';
 import { radius, spacing } from '@constants/theme';
 import type { DistanceUnit } from '@contracts/common';
 import { useScheduleTitles } from '@hooks/useScheduleTitles';
 import { convertToWholeUnits } from '@lib/domain/distance';
 import type { ServiceRecord } from '@lib/domain/records/maintenance';
-import { findTotalMismatch, listCompletedTitles } from '@lib/domain/serviceRecord';
+import { listCompletedTitles } from '@lib/domain/serviceRecord';
 import { formatFullDate } from '@lib/format/formatDate';
 import { formatCents, formatDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
+
+import { LineItemList } from './LineItemList';
 
 interface ServiceRecordScreenProps {
   record: ServiceRecord;
@@ -28,7 +26,6 @@ interface ServiceRecordScreenProps {
 export function ServiceRecordScreen({ record, unit }: ServiceRecordScreenProps) {
   const { id, shop, date, odometer, lineItems, totalCents, photoId, source } = record;
   const completedTitles = listCompletedTitles(record, useScheduleTitles(record.vehicleId));
-  const mismatch = findTotalMismatch(record);
   const odometerText = odometer && formatDistance(convertToWholeUnits(odometer, unit), unit);
 
   return (
@@ -56,20 +53,7 @@ export function ServiceRecordScreen({ record, unit }: ServiceRecordScreenProps) 
       {lineItems.length > 0 && (
         <>
           <SectionHeader title="Line items" />
-          <RowGroup>
-            {lineItems.map(({ description, category, amountCents }, index) => (
-              <ListRow
-                key={index}
-                icon={SERVICE_CATEGORY_ICONS[category]}
-                title={description}
-                detail={SERVICE_CATEGORY_LABELS[category]}
-                amount={amountCents === null ? undefined : formatCents(amountCents)}
-              />
-            ))}
-            {mismatch && (
-              <DetailRow label="Not itemized" value={formatCents(mismatch.differenceCents)} />
-            )}
-          </RowGroup>
+          <LineItemList record={record} />
         </>
       )}
       {photoId !== null && (

@@ -2,15 +2,12 @@ import { useFormikContext } from 'formik';
 
 import { FormTextField } from '@components/ui/form/FormTextField';
 import { Notice } from '@components/ui/Notice';
-import { useRecords } from '@hooks/useData';
 import {
   createBalancingLineItem,
-  findDuplicateRecord,
   findTotalMismatch,
   type TotalMismatch,
 } from '@lib/domain/serviceRecord';
 import { sumLineItemCents } from '@lib/domain/spending';
-import { formatFullDate } from '@lib/format/formatDate';
 import { formatAmountInput, formatCents } from '@lib/format/formatNumber';
 import { readDraftCost, type ServiceFormValues } from '@lib/forms/serviceForm';
 import { toLineItemValues } from '@lib/forms/serviceFormValues';
@@ -39,18 +36,10 @@ function MismatchNotice({ mismatch }: MismatchNoticeProps) {
   );
 }
 
-interface TotalFieldProps {
-  vehicleId: string;
-  editedRecordId: string | undefined;
-}
-
-/** The total, with its two warnings. Neither prevents saving. */
-export function TotalField({ vehicleId, editedRecordId }: TotalFieldProps) {
+export function TotalField() {
   const { values } = useFormikContext<ServiceFormValues>();
-  const records = useRecords(vehicleId, 'serviceRecords');
   const cost = readDraftCost(values);
   const mismatch = findTotalMismatch(cost);
-  const duplicate = findDuplicateRecord(records, { ...cost, date: values.date }, editedRecordId);
   const lineItemCents = sumLineItemCents(cost.lineItems);
   const followsItems = values.totalCents === '' && lineItemCents !== null;
 
@@ -67,14 +56,6 @@ export function TotalField({ vehicleId, editedRecordId }: TotalFieldProps) {
         isLast
       />
       {mismatch && <MismatchNotice mismatch={mismatch} />}
-      {duplicate && (
-        <Notice
-          tone="warning"
-          icon="content-copy"
-          title="Already in your history?"
-          message={`A record from ${formatFullDate(duplicate.date)} has the same total.`}
-        />
-      )}
     </>
   );
 }

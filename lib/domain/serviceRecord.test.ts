@@ -55,7 +55,7 @@ describe('findDuplicateRecord', () => {
   });
 
   it('ignores the record that is being edited', () => {
-    expect(findDuplicateRecord([record], record, 'a')).toBeUndefined();
+    expect(findDuplicateRecord([record], record, record)).toBeUndefined();
   });
 
   it('does not treat two unknown totals as equal', () => {
@@ -68,11 +68,14 @@ describe('findDuplicateRecord', () => {
 describe('getServiceTitle', () => {
   const titles = new Map([['oil', 'Oil change']]);
 
-  it('prefers the work over a larger fee', () => {
-    const record = { lineItems: [{ ...tax, amountCents: 9000 }, oil], scheduleCodes: [] };
+  it.each([tax, { description: 'Labor', category: 'oil' }])(
+    'prefers the work to a larger charge for $description',
+    (charge) => {
+      const record = { lineItems: [{ ...charge, amountCents: 9000 }, oil], scheduleCodes: [] };
 
-    expect(getServiceTitle(record, titles)).toBe('Synthetic oil');
-  });
+      expect(getServiceTitle(record, titles)).toBe('Synthetic oil');
+    },
+  );
 
   it('uses a completed schedule item when there is no line item', () => {
     expect(getServiceTitle({ lineItems: [], scheduleCodes: ['oil'] }, titles)).toBe('Oil change');

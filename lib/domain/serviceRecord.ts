@@ -30,24 +30,34 @@ export function createBalancingLineItem({ differenceCents }: TotalMismatch): Lin
   };
 }
 
-/** `editedRecordId` keeps a record from being its own duplicate. */
-export function findDuplicateRecord(
-  records: readonly ServiceRecord[],
-  { date, totalCents }: Pick<ServiceRecord, 'date' | 'totalCents'>,
-  editedRecordId?: string,
-): ServiceRecord | undefined {
-  if (totalCents === null) return undefined;
-  return records.find(
-    (record) =>
-      record.date === date && record.totalCents === totalCents && record.id !== editedRecordId,
+export type DateAndTotal = Pick<ServiceRecord, 'date' | 'totalCents'>;
+
+function isSamePayment(first: DateAndTotal, second: DateAndTotal): boolean {
+  return (
+    first.totalCents !== null &&
+    first.totalCents === second.totalCents &&
+    first.date === second.date
   );
 }
 
-/** Tax and fees are in `other`, so an item of any other category describes the visit better. */
+/** An edit that keeps its date and total adds no duplicate. */
+export function findDuplicateRecord(
+  records: readonly ServiceRecord[],
+  candidate: DateAndTotal,
+  editedRecord?: ServiceRecord,
+): ServiceRecord | undefined {
+  if (editedRecord && isSamePayment(editedRecord, candidate)) return undefined;
+  return records.find((record) => isSamePayment(record, candidate));
+}
+
+/** Labor, tax and fees do not say what a visit was for. */
+function describesWork({ category, description }: LineItem): boolean {
+  return category !== 'other' && !/^(shop )?labou?r\b/i.test(description);
+}
+
 function findMainLineItem(lineItems: readonly LineItem[]): LineItem | undefined {
-  const categorizedItems = lineItems.filter((lineItem) => lineItem.category !== 'other');
-  const candidates = categorizedItems.length > 0 ? categorizedItems : lineItems;
-  return maxBy(candidates, (lineItem) => lineItem.amountCents ?? 0);
+  const workItems = lineItems.filter(describesWork);
+  return maxBy(workItems.length > 0 ? workItems : lineItems, (item) => item.amountCents ?? 0);
 }
 
 export function getMainCategory(record: ServiceRecord): ServiceCategory {

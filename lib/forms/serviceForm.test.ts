@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { SERVICE_CATEGORIES } from '@contracts/extractReceipt';
 
+import { buildServiceRecord } from '../../dev/builders';
 import { createServiceFormSchema } from './serviceForm';
 import {
   createCompletionValues,
@@ -39,6 +40,12 @@ describe('service form', () => {
 
   it('keeps the cost unknown when nothing has a price', () => {
     expect(parseValues({ lineItems: [createRow('Recall work')] }).data.totalCents).toBeNull();
+  });
+
+  it('gives the total to a lone item without a price', () => {
+    const values = { lineItems: [createRow('Oil change')], totalCents: '64' };
+
+    expect(parseValues(values).data.lineItems).toMatchObject([{ amountCents: 6400 }]);
   });
 
   it('drops blank rows', () => {
@@ -94,6 +101,14 @@ describe('service form', () => {
 });
 
 describe('editing a record', () => {
+  it('keeps the code of a schedule item that is switched off', () => {
+    const record = buildServiceRecord({ scheduleCodes: ['sparkPlugs'] });
+
+    const values = toServiceFormValues(record, 'mi', scheduleItems);
+
+    expect(schema.parse(values).scheduleCodes).toEqual(['sparkPlugs']);
+  });
+
   it('saves an untouched record unchanged', () => {
     const lineItem = fc.record({
       description: fc.constantFrom('Oil change', 'Tire rotation', 'Labor'),
@@ -104,7 +119,7 @@ describe('editing a record', () => {
       shop: fc.constant('Northside Auto'),
       date: fc.constant(TODAY),
       odometer: fc.constant(null),
-      lineItems: fc.array(lineItem),
+      lineItems: fc.array(lineItem, { minLength: 2 }),
       totalCents: fc.nat(100_000_000),
       scheduleCodes: fc.subarray(['oil', 'tireRotation', 'switched-off']),
     });

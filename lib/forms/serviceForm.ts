@@ -96,6 +96,12 @@ const lineItemsField = z
   .max(MAX_LINE_ITEM_COUNT, LINE_ITEM_LIMIT_MESSAGE)
   .transform((items) => items.filter((item) => item.description !== ''));
 
+/** People who name one job often type its price only as the total. */
+function priceLoneItem(lineItems: LineItem[], totalCents: number | null): LineItem[] {
+  if (lineItems.length !== 1) return lineItems;
+  return lineItems.map((item) => ({ ...item, amountCents: item.amountCents ?? totalCents }));
+}
+
 /** Blank rows are dropped, and a blank total is the sum of the line items. */
 export function createServiceFormSchema(
   today: CalendarDate,
@@ -113,6 +119,7 @@ export function createServiceFormSchema(
     })
     .transform(({ scheduleChoices, ...fields }) => ({
       ...fields,
+      lineItems: priceLoneItem(fields.lineItems, fields.totalCents),
       totalCents: fields.totalCents ?? sumLineItemCents(fields.lineItems),
       scheduleCodes: listSelectedCodes({ ...fields, scheduleChoices }, scheduleItems),
     }))

@@ -109,12 +109,15 @@ describe('a manual record', () => {
     expect(screen.queryByText(/^Items add up/)).toBeNull();
   });
 
-  it('warns of a record with the same date and total', async () => {
-    await openForm({ records: { serviceRecords: [buildServiceRecord({ date: '2026-12-18' })] } });
+  it('asks before saving the date and total of another record', async () => {
+    const serviceRecords = [buildServiceRecord({ date: '2026-12-18' })];
+    const { readStoredData } = await openForm({ records: { serviceRecords } });
 
     await fillFields({ Total: '80' });
+    await press('Save to history');
 
     expect(screen.getByText('Already in your history?')).toBeOnTheScreen();
+    expect((await readStoredData()).records.serviceRecords).toEqual(serviceRecords);
   });
 
   it('keeps the form, and no photo file, when the save fails', async () => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildServiceRecord } from '../../../dev/builders';
-import { choosePhoto } from '../support/preview';
+import { choosePhoto, press } from '../support/preview';
 import type { ScreenState } from '../support/ScreenState';
 
 const scan = { scenario: 'driver', url: '/service-records/scan' } as const;
@@ -51,7 +51,10 @@ export const screens: ScreenState[] = [
     url: scan.url,
     hasConsent: true,
     records: { serviceRecords: [buildServiceRecord({ date: '2026-12-16', totalCents: 7560 })] },
-    steps: chooseReceipt('Already in your history?'),
+    steps: async (page) => {
+      await chooseReceipt('Check receipt')(page);
+      await press(page, 'Save to history');
+    },
   },
   {
     name: 'offline',

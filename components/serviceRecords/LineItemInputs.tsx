@@ -12,13 +12,13 @@ import { getLineItemCategory } from '@lib/forms/serviceForm';
 
 import { CategoryButton } from './CategoryButton';
 
-interface LineItemRowProps {
+interface LineItemInputsProps {
   index: number;
   autoFocus: boolean;
   onRemove: () => void;
 }
 
-export function LineItemRow({ index, autoFocus, onRemove }: LineItemRowProps) {
+export function LineItemInputs({ index, autoFocus, onRemove }: LineItemInputsProps) {
   const { text, field, tones } = usePalette();
   const description = useFormField<string>(`lineItems.${index}.description`);
   const category = useFormField<ServiceCategory | null>(`lineItems.${index}.category`);
