@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { describeProblem } from '@components/subscription/describeProblem';
 import { PendingPurchaseNotice } from '@components/subscription/PendingPurchaseNotice';
@@ -20,6 +21,9 @@ import { PlanPicker } from './PlanPicker';
 import { ProBenefits } from './ProBenefits';
 import { UnconfirmedPurchaseScreen } from './UnconfirmedPurchaseScreen';
 
+/** With larger text, a pinned footer could fill a small screen. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
+
 export function OfferScreen() {
   const { storeName } = useServices().billing;
   const { offersState, reloadOffers } = useOffers();
@@ -27,6 +31,7 @@ export function OfferScreen() {
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   const { runningTask, purchase, restore } = usePurchaseFlow(setOutcome);
   const status = useSubscriptionStatus();
+  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
 
   const offers = offersState.status === 'ready' ? offersState.offers : [];
   const offer = offers.find((candidate) => candidate.planId === planId) ?? offers[0];
@@ -56,7 +61,7 @@ export function OfferScreen() {
   );
 
   return (
-    <StackScreen title="" backButton="close" footer={footer}>
+    <StackScreen title="" backButton="close" footer={isFooterPinned && footer}>
       <ProBenefits subtitle="Free covers one vehicle. Pro covers them all." />
       {offersState.status === 'loading' && <LoadingState label="Getting prices…" />}
       {offersState.status === 'unavailable' && (
@@ -81,6 +86,7 @@ export function OfferScreen() {
           </Footnote>
         </>
       )}
+      {!isFooterPinned && footer}
     </StackScreen>
   );
 }

@@ -16,11 +16,7 @@ export function FreePlanNotice() {
   const hasExtraVehicles = useData((state) => state.vehicles.length > 1);
   if (isPro || !freeVehicle) return null;
   if (!hasExtraVehicles)
-    return (
-      <Footnote icon="information-outline">
-        Free covers one vehicle. Adding more takes Pro.
-      </Footnote>
-    );
+    return <Footnote icon="information-outline">The free plan covers one vehicle.</Footnote>;
 
   const summary = `${getShortName(freeVehicle)} is editable. The rest are read-only, with every record kept.`;
   return (
