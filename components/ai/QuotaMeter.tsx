@@ -19,6 +19,9 @@ const QUOTA_LABELS: Record<QuotaName, string> = {
   extractions: 'receipt scans',
 };
 
+// The meter is pinned, so at twice the size it would cover the screen's content.
+const MAX_FONT_SCALE = 1.4;
+
 /** Shows nothing on Pro, which has no quota. */
 export function QuotaMeter({ quotaName }: QuotaMeterProps) {
   const { fill, border } = usePalette();
@@ -28,7 +31,7 @@ export function QuotaMeter({ quotaName }: QuotaMeterProps) {
   if (remainingCount === 0) {
     return (
       <View style={styles.row}>
-        <AppText variant="notice" style={styles.text}>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="notice" style={styles.text}>
           You&apos;ve used this month&apos;s {FREE_MONTHLY_QUOTA} free {QUOTA_LABELS[quotaName]}.
         </AppText>
         <Button label="Upgrade" size="small" onPress={() => router.push('/paywall')} />
@@ -37,7 +40,12 @@ export function QuotaMeter({ quotaName }: QuotaMeterProps) {
   }
   return (
     <View style={styles.row}>
-      <AppText variant="notice" tone="supporting" style={styles.text}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="notice"
+        tone="supporting"
+        style={styles.text}
+      >
         {remainingCount} of {FREE_MONTHLY_QUOTA} left this month
       </AppText>
       <View style={styles.marks}>
