@@ -4,7 +4,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import type { ExtractReceiptResponse } from '@contracts/extractReceipt';
 import type { CallStep } from '@lib/services/functionCall';
 import type { EncodedPhoto } from '@lib/services/PhotoSource';
-import type { AiFailure } from '@stores/aiRequest';
+import type { AiFailure } from '@lib/domain/aiFailure';
 import { extractReceipt } from '@stores/serviceRecordActions';
 
 export interface ScanOutcome {

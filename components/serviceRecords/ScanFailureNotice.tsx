@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 
 import { AiFailureNotice } from '@components/ai/AiFailureNotice';
-import type { AiFailure } from '@stores/aiRequest';
+import type { AiFailure } from '@lib/domain/aiFailure';
 
 interface ScanFailureNoticeProps {
   failure: AiFailure;
