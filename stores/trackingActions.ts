@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import { getToday } from '@lib/domain/calendarDate';
 import { convertMeters, type Measurement, MIN_TRACKED_MILES } from '@lib/domain/openTrip';
 import { hasPro } from '@lib/domain/plan';
+import type { Trip } from '@lib/domain/records/trip';
 import {
   addFixes,
   calculateTrackDistanceMeters,
@@ -20,7 +21,7 @@ import {
   writeOpenTrip,
 } from '@lib/storage/openTripStorage';
 
-import { saveRecord } from './recordActions';
+import { commitChange } from './commitChange';
 import type { AppRuntime } from './runtime';
 import { createTrip } from './tripActions';
 
@@ -101,11 +102,11 @@ export function stopTracking(runtime: AppRuntime): Promise<StopResult> {
     await services.locationTracker.stop();
 
     // The stored route also has the batches that came out of order; the live track also has
-    // those whose write failed. Missing fixes only shorten a track.
+    // those that storage failed on. Missing fixes only shorten a track.
     const live = getTrackTotals(trackingStore.getState().track);
-    const storedMeters = calculateTrackDistanceMeters(await readRoute(services.keyValueStore));
+    const storedFixes = await readRoute(services.keyValueStore).catch(() => []);
     return finishRecording(runtime, {
-      distanceMeters: Math.max(live.distanceMeters, storedMeters),
+      distanceMeters: Math.max(live.distanceMeters, calculateTrackDistanceMeters(storedFixes)),
       bridgedMeters: live.bridgedMeters,
       endedAtMs: Date.now(),
       wasInterrupted: false,
@@ -117,16 +118,22 @@ export function discardOpenTrip(runtime: AppRuntime): Promise<void> {
   return runtime.trackingStore.mutex.runExclusive(() => clearOpenTrip(runtime));
 }
 
-/** Works after Pro has lapsed, because the drive was tracked while it was paid for. */
+/**
+ * Also activates the trip's vehicle, so that its list shows the trip. Works after Pro has lapsed,
+ * because the drive was tracked while it was paid for.
+ */
 export function saveTrackedTrip(runtime: AppRuntime, fields: TripFields): Promise<void> {
   return runtime.trackingStore.mutex.runExclusive(async () => {
     const { openTrip } = runtime.trackingStore.getState();
     if (!openTrip) throw new UserFacingError('This drive has already been saved or discarded.');
-    const trip = createTrip(runtime, openTrip.vehicleId, fields);
-    await saveRecord(
+    const { tripId, vehicleId } = openTrip;
+    const trip: Trip = { ...createTrip(runtime, vehicleId, fields), id: tripId, source: 'gps' };
+    await commitChange(
       runtime,
-      'trips',
-      { ...trip, id: openTrip.tripId, source: 'gps' },
+      ({ settings }) => ({
+        savedRecords: { trips: [trip] },
+        documents: { settings: { ...settings, activeVehicleId: vehicleId } },
+      }),
       { allowsReadOnly: true },
     );
     // The trip is saved whatever happens here; the next launch deletes what is left.

@@ -40,6 +40,7 @@ export function ExportSheet({ vehicle, year, onClose }: ExportSheetProps) {
   const runtime = useRuntime();
   const { tones } = usePalette();
   const hasOtherVehicles = useData((state) => state.vehicles.length > 1);
+  const hasUnreadableData = useData((state) => state.unreadableNames.length > 0);
   const [scope, setScope] = useState<'one' | 'all'>('one');
   const [busyFormat, setBusyFormat] = useState<ExportFormat | null>(null);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
@@ -84,6 +85,12 @@ export function ExportSheet({ vehicle, year, onClose }: ExportSheetProps) {
           />
         ))}
       </RowGroup>
+      {hasUnreadableData && (
+        <Notice
+          tone="warning"
+          message="Some saved data can't be read, so trips may be missing from the export."
+        />
+      )}
       {failureMessage !== null && <Notice isAlert tone="danger" message={failureMessage} />}
       <Footnote icon="information-outline">
         Keep a copy for at least three years after you file.

@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useMemo } from 'react';
 
 import { ListRow } from '@components/ui/ListRow';
 import { RowGroup } from '@components/ui/RowGroup';
@@ -23,7 +24,8 @@ export function DeductionFields({ unit, trip }: DeductionFieldsProps) {
   const { values, setFieldValue } = useFormikContext<TripFormValues>();
   const { isBusiness, isCommute } = values;
   const rate = useDraftRate(trip);
-  const distance = createTripDistanceSchema(unit).safeParse(values).data?.distance ?? 0;
+  const distanceSchema = useMemo(() => createTripDistanceSchema(unit), [unit]);
+  const distance = distanceSchema.safeParse(values).data?.distance ?? 0;
   const { deductionCents } = applyRate({ distance, unit, isBusiness }, rate);
 
   return (

@@ -69,7 +69,7 @@ describe('starting', () => {
 
     await press('Auto-track');
 
-    expect(screen.getByText(/Restore purchase/)).toBeOnTheScreen();
+    expect(screen.getByText('Restore')).toBeOnTheScreen();
     expect(services.locationTracker.isStarted).toBe(false);
   });
 
@@ -230,6 +230,21 @@ describe('stopping', () => {
 
     expect(screen.getByText('Too short to save')).toBeOnTheScreen();
     expectTrackingCleared(app);
+  });
+
+  test('shows the saved trip after the user switched vehicles during the drive', async () => {
+    await renderAndDriveTwoMiles({
+      vehicles: [buildVehicle(), buildVehicle({ id: 'vehicle-2', model: 'Fit' })],
+    });
+    await navigateBack();
+    await press(/switch vehicle/i);
+    await press('Fit');
+
+    await setSwitch('Auto-track', false);
+    await fillField('Purpose', 'Site visit');
+    await press('Save trip');
+
+    expect(screen.getByText('Site visit')).toBeOnTheScreen();
   });
 
   test('saves to a vehicle that became read-only during the drive', async () => {

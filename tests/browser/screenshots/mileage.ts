@@ -29,6 +29,12 @@ const provisional = {
 export const screens: ScreenState[] = [
   { name: 'list', scenario: 'courier', url: '/mileage' },
   { name: 'free-long-names', records: { trips }, url: '/mileage' },
+  {
+    name: 'incomplete-only',
+    records: { trips },
+    url: '/mileage',
+    steps: (page) => press(page, '1 trip needs details'),
+  },
   { name: 'empty', vehicles: [buildVehicle()], url: '/mileage' },
   { name: 'read-only', scenario: 'lapsed', url: '/mileage' },
   { name: 'provisional', ...provisional, url: '/mileage' },

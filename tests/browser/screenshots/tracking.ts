@@ -55,6 +55,11 @@ const STEPS_BY_NAME: Record<string, (page: Page) => Promise<unknown>> = {
     await driveDistance(page, { hasGap: true });
     await press(page, 'Stop');
   },
+  async 'review-pending'(page) {
+    await driveDistance(page);
+    await press(page, 'Stop');
+    await press(page, 'Back');
+  },
   async 'too-short'(page) {
     await startTracking(page);
     await press(page, 'Stop');
