@@ -22,7 +22,9 @@ export default function TrackingRoute() {
       </StackScreen>
     );
   }
-  if (wasTooShort || !openTrip || !vehicle) return <NoDriveScreen wasTooShort={wasTooShort} />;
+  if (wasTooShort) return <NoDriveScreen reason="tooShort" />;
+  if (!openTrip) return <NoDriveScreen reason="idle" />;
+  if (!vehicle) return <NoDriveScreen reason="unreadableVehicle" />;
   if (!openTrip.measurement) return <RecordingScreen openTrip={openTrip} vehicle={vehicle} />;
   return <ReviewScreen openTrip={openTrip} measurement={openTrip.measurement} vehicle={vehicle} />;
 }

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { useRuntime } from '@context/RuntimeContext';
 import { addLiveFixes, discardOpenTrip } from '@stores/trackingActions';
-import { recoverOpenTrip } from '@stores/tripRecovery';
+import { isVehicleDeleted, recoverOpenTrip } from '@stores/tripRecovery';
 
-import { useVehicleById } from './useData';
+import { useData } from './useData';
 import { useTracking } from './useTracking';
 
 /**
@@ -15,8 +15,9 @@ import { useTracking } from './useTracking';
 export function useTripRecovery(): void {
   const runtime = useRuntime();
   const vehicleId = useTracking((state) => state.openTrip?.vehicleId);
-  const vehicle = useVehicleById(vehicleId);
-  const isVehicleRemoved = vehicleId !== undefined && !vehicle;
+  const isOrphaned = useData(
+    (state) => vehicleId !== undefined && isVehicleDeleted(state, vehicleId),
+  );
 
   useEffect(() => {
     recoverOpenTrip(runtime).catch(noop);
@@ -24,6 +25,6 @@ export function useTripRecovery(): void {
   }, [runtime]);
 
   useEffect(() => {
-    if (isVehicleRemoved) discardOpenTrip(runtime).catch(noop);
-  }, [runtime, isVehicleRemoved]);
+    if (isOrphaned) discardOpenTrip(runtime).catch(noop);
+  }, [runtime, isOrphaned]);
 }

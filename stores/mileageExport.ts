@@ -4,7 +4,7 @@ import type { Vehicle } from '@lib/domain/records/vehicle';
 import type { VehicleLog } from '@lib/domain/taxYear';
 import { filterTripsByYear } from '@lib/domain/trip';
 import { getShortName } from '@lib/domain/vehicle';
-import { calculateYearDistance } from '@lib/domain/yearDistance';
+import { calculateYearDistance, listRequiredTripYears } from '@lib/domain/yearDistance';
 import { UserFacingError } from '@lib/errors';
 import { createFileName } from '@lib/format/fileName';
 import { renderTaxReport } from '@lib/format/taxReport/taxReport';
@@ -24,8 +24,7 @@ interface MileageExport {
 }
 
 async function loadVehicleLog(runtime: AppRuntime, vehicle: Vehicle, year: number) {
-  // The odometer values around both New Years can be on trips of the adjacent years.
-  await loadTripYears(runtime, vehicle.id, [year - 1, year, year + 1]);
+  await loadTripYears(runtime, vehicle.id, listRequiredTripYears(year));
   const records = getRecords(runtime.dataStore.getState(), vehicle.id);
   return {
     vehicle,

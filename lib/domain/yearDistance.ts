@@ -12,6 +12,11 @@ export interface YearDistance {
   isEstimated: boolean;
 }
 
+/** Trips hold odometer values, so the distance of `year` needs the trips of these years loaded. */
+export function listRequiredTripYears(year: number): number[] {
+  return [year - 1, year, year + 1];
+}
+
 /** Returns the odometer as `year` began, or null without entries on both sides of that moment. */
 function findYearStart(entries: readonly OdometerEntry[], year: number) {
   const firstDay = `${year}-01-01`;

@@ -7,6 +7,8 @@ import { type OpenTrip, openTripSchema } from '@lib/domain/openTrip';
 import type { LocationFix } from '@lib/domain/trackDistance';
 import type { KeyValueStore } from '@lib/services/KeyValueStore';
 
+import { parseStoredJson } from './parseStoredJson';
+
 const OPEN_TRIP_KEY = 'tracking/open-trip';
 const ROUTE_KEY_PREFIX = 'tracking/route/';
 /** Each route value holds this span of time, so that an append rewrites only a few kilobytes. */
@@ -20,21 +22,8 @@ const fixSchema = z.object({
   speedMetersPerSecond: z.number().nullable(),
 }) satisfies z.ZodType<LocationFix>;
 
-/** Returns null for a missing or damaged value. */
-function parseValue<Value>(
-  schema: z.ZodType<Value>,
-  text: string | null | undefined,
-): Value | null {
-  if (!text) return null;
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
-
 function getRouteKey(fix: LocationFix): string {
-  return ROUTE_KEY_PREFIX + Math.floor(fix.timestampMs / ROUTE_CHUNK_MS);
+  return `${ROUTE_KEY_PREFIX}${Math.floor(fix.timestampMs / ROUTE_CHUNK_MS)}`;
 }
 
 async function listRouteKeys(store: KeyValueStore): Promise<string[]> {
@@ -43,7 +32,7 @@ async function listRouteKeys(store: KeyValueStore): Promise<string[]> {
 
 export async function readOpenTrip(store: KeyValueStore): Promise<OpenTrip | null> {
   const [entry] = await store.multiGet([OPEN_TRIP_KEY]);
-  return parseValue(openTripSchema, entry?.[1]);
+  return parseStoredJson(entry?.[1], openTripSchema);
 }
 
 export function writeOpenTrip(store: KeyValueStore, openTrip: OpenTrip): Promise<void> {
@@ -73,7 +62,7 @@ export async function readRoute(store: KeyValueStore): Promise<LocationFix[]> {
   const entries = await store.multiGet(routeKeys);
   return entries
     .flatMap(([, lines]) => lines?.split('\n') ?? [])
-    .flatMap((line) => parseValue(fixSchema, line) ?? []);
+    .flatMap((line) => parseStoredJson(line, fixSchema) ?? []);
 }
 
 export async function removeRoute(store: KeyValueStore): Promise<void> {

@@ -33,7 +33,7 @@ export function createRouteRecorder(store: KeyValueStore) {
       return mutex.runExclusive(() => undefined);
     },
 
-    subscribe(listener: FixListener): () => void {
+    subscribe: (listener: FixListener): (() => void) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

@@ -326,6 +326,17 @@ describe('after the app was killed', () => {
     expectTrackingCleared(app);
   });
 
+  test('keeps the drive of a vehicle that could not be read at one launch', async () => {
+    const app = await renderAndDriveTwoMiles();
+    app.services.keyValueStore.shouldFailRead = (key) => key.includes('vehicles/');
+    await killAndRelaunch(app);
+    app.services.keyValueStore.clearFailures();
+
+    await killAndRelaunch(app);
+
+    expect(screen.getByText('2.0 mi')).toBeOnTheScreen();
+  });
+
   test('deletes the route of a vehicle that no longer exists', async () => {
     const app = await renderAndDriveTwoMiles();
     const { values } = app.services.keyValueStore;
