@@ -27,8 +27,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'screens.spec.ts' },
-    { name: 'accessibility', testMatch: 'screens.spec.ts' },
-    { name: 'screenshots', testMatch: 'screens.spec.ts', use: { deviceScaleFactor: 2 } },
+    // A reused page keeps the compiled bundle, which halves the cost of loading a screen.
+    { name: 'accessibility', testMatch: 'screens.spec.ts', use: { reuseContext: true } },
+    {
+      name: 'screenshots',
+      testMatch: 'screens.spec.ts',
+      use: { reuseContext: true, deviceScaleFactor: 2 },
+    },
   ],
   webServer: PREVIEW_PORT
     ? undefined

@@ -48,6 +48,7 @@ for (const fileName of readdirSync(STATES_DIRECTORY)) {
     test(`${feature}/${name}`, async ({ page }, { project }) => {
       const emulatePhone = await createPhoneEmulator(page);
       await emulatePhone(phones[0]);
+      await page.context().clearPermissions();
       await openPreview(page, options);
       await steps?.(page);
       await page.mouse.move(0, 0);

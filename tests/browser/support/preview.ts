@@ -19,7 +19,10 @@ export async function openPreview(page: Page, options: PreviewOptions) {
   const { url = '/', today = TODAY, arrange, ...seed } = options;
   await page.clock.setSystemTime(`${today}T18:00:00Z`);
   await page.addInitScript(
-    `window.previewSetup = { seed: ${JSON.stringify(seed)}, arrange: ${arrange} };`,
+    `
+    sessionStorage.clear();
+    window.previewSetup = { seed: ${JSON.stringify(seed)}, arrange: ${arrange} };
+  `,
   );
   await page.goto(url);
   await page.locator('#root').getByText(/\w/).filter({ visible: true }).first().waitFor();
