@@ -10,7 +10,7 @@ import { type ExportData, getPhotoEntryName } from './exportFormat';
 import { assertJsonSize } from './limits';
 import { parseExportJson } from './parseExportJson';
 import { matchesChecksum, unpackZipEntry } from './unpackZipEntry';
-import { isZipFile, readZipDirectory } from './zipDirectory';
+import { isZipFile, readZipDirectory, type ZipEntry } from './zipDirectory';
 
 /** A validated file. It stays usable until the `PickedFile` is released. */
 export interface Backup {
@@ -28,14 +28,21 @@ async function openJson(file: PickedFile, reportProgress: ProgressReporter): Pro
   return { kind: 'json', data, intactPhotoIds: [], readPhoto: () => Promise.resolve(null) };
 }
 
-async function openZip(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
-  const { jsonEntry, photoEntries } = resolveBackupLayout(await readZipDirectory(file));
-
+async function readJsonEntry(
+  file: PickedFile,
+  jsonEntry: ZipEntry,
+  reportProgress: ProgressReporter,
+): Promise<ExportData> {
   const jsonBytes = await unpackZipEntry(file, jsonEntry, () => reportProgress(INITIAL_PROGRESS));
   if (!jsonBytes || !matchesChecksum(jsonBytes, jsonEntry)) {
     throw new UserFacingError('The records in this backup are damaged. Copy or download it again.');
   }
-  const data = await parseExportJson(jsonBytes, reportProgress);
+  return parseExportJson(jsonBytes, reportProgress);
+}
+
+async function openZip(file: PickedFile, reportProgress: ProgressReporter): Promise<Backup> {
+  const { jsonEntry, photoEntries } = resolveBackupLayout(await readZipDirectory(file));
+  const data = await readJsonEntry(file, jsonEntry, reportProgress);
 
   async function readPhoto(photoId: string): Promise<Uint8Array | null> {
     const entry = photoEntries.get(getPhotoEntryName(photoId));
