@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  updates: { enabled: false },
   extra: isDevelopmentBuild ? {} : { deployment: getDeployment() },
   ios: {
     bundleIdentifier: APPLICATION_ID,

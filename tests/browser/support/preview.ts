@@ -28,10 +28,14 @@ export async function openPreview(page: Page, options: PreviewOptions) {
   await page.locator('#root').getByText(/\w/).filter({ visible: true }).first().waitFor();
 }
 
-/** Presses the topmost visible control with this accessible name or text. */
-export async function press(page: Page, name: string | RegExp) {
+/** Locates the topmost visible control with this accessible name or text. */
+export function locateControl(page: Page, name: string | RegExp) {
   const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
-  await control.filter({ visible: true }).last().click();
+  return control.filter({ visible: true }).last();
+}
+
+export async function press(page: Page, name: string | RegExp) {
+  await locateControl(page, name).click();
 }
 
 /** A date field takes `YYYY-MM-DD`. */
