@@ -16,23 +16,23 @@ export function RestoreIntroduction() {
           Bring your records back
         </AppText>
         <AppText tone="supporting" align="center">
-          Use a file that Milewright made on any phone.
+          The file can come from any phone.
         </AppText>
       </View>
       <RowGroup>
         <ListRow
           icon="folder-zip-outline"
-          title="Choose the file"
+          title="1. Choose the file"
           detail="A ZIP backup, or a JSON export without photos"
         />
         <ListRow
           icon="text-box-search-outline"
-          title="See what it holds"
+          title="2. See what it holds"
           detail="Nothing changes until you confirm"
         />
         <ListRow
           icon="swap-horizontal"
-          title="Restore"
+          title="3. Restore"
           detail="It replaces what is on this phone"
         />
       </RowGroup>
