@@ -27,7 +27,13 @@ export default function TabsLayout() {
         sceneStyle: { backgroundColor: page },
         tabBarLabelPosition: 'below-icon',
         tabBarLabel: ({ focused, children }) => (
-          <AppText variant="badge" tone={focused ? 'accent' : 'tertiary'} allowFontScaling={false}>
+          <AppText
+            variant="badge"
+            tone={focused ? 'accent' : 'tertiary'}
+            allowFontScaling={false}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {children}
           </AppText>
         ),

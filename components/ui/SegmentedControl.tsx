@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@constants/theme';
 import { usePalette } from '@context/AppearanceContext';
@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 // More segments than this share the width by the length of their labels, to fit at 320 pt.
 const MAX_EQUAL_SEGMENT_COUNT = 3;
+const NARROW_PHONE_WIDTH = 360;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
 }: ChoiceProps<Value>) {
   const { card, border, fill } = usePalette();
   const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
+  const isCrowded = useWindowDimensions().width < NARROW_PHONE_WIDTH && !hasEqualWidths;
   return (
     <View
       role="radiogroup"
@@ -35,7 +37,12 @@ export function SegmentedControl<Value extends string>({
             style={[styles.target, hasEqualWidths && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: fill.accent }]}>
-              <AppText variant="label" tone={isSelected ? 'onFill' : 'supporting'} align="center">
+              <AppText
+                variant="label"
+                tone={isSelected ? 'onFill' : 'supporting'}
+                align="center"
+                style={isCrowded && styles.crowdedLabel}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -55,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE + 2, paddingVertical: spacing.xs },
+  crowdedLabel: { fontSize: 11 },
   equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,

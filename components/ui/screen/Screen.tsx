@@ -69,9 +69,7 @@ export function Screen({
             style={[
               styles.footer,
               { paddingBottom: bottomInset + spacing.md },
-              isAboveTabBar
-                ? { backgroundColor: page }
-                : [styles.footerBar, { backgroundColor: card, borderColor: border }],
+              { backgroundColor: isAboveTabBar ? page : card, borderColor: border },
             ]}
           >
             {footer}
@@ -85,6 +83,10 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: PAGE_INSET, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: PAGE_INSET, paddingTop: spacing.md },
-  footerBar: { borderTopWidth: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: PAGE_INSET,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
 });
