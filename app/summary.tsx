@@ -5,7 +5,7 @@ import { NoVehicleState } from '@components/vehicles/NoVehicleState';
 import { useActiveVehicle } from '@hooks/useData';
 import { useIsPro } from '@hooks/usePlan';
 
-export default function SummaryScreen() {
+export default function SummaryRoute() {
   const isPro = useIsPro();
   // Unlike other stack screens, this one has a vehicle switcher and follows it.
   const vehicle = useActiveVehicle();

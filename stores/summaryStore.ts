@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { AiFailure } from '@lib/domain/aiFailure';
 import type { CallStep } from '@lib/services/functionCall';
-
-import type { AiFailure } from './aiRequest';
 
 export type SummaryFailure = AiFailure | 'notSaved';
 

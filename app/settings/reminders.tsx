@@ -7,7 +7,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 import { SwitchRow } from '@components/ui/SwitchRow';
 
-export default function RemindersScreen() {
+export default function RemindersRoute() {
   const { status, scheduledReminders, setEnabled } = useReminders();
   return (
     <StackScreen title="Reminders">
@@ -15,7 +15,7 @@ export default function RemindersScreen() {
         <SwitchRow
           icon="bell-outline"
           title="Remind me"
-          detail="All vehicles, around 9 AM"
+          detail="For every vehicle"
           value={status !== 'off'}
           onChange={(value) => void setEnabled(value)}
         />
@@ -26,7 +26,7 @@ export default function RemindersScreen() {
       )}
       <ReminderKinds />
       <Footnote icon="lock-outline">
-        One notification a day at most. They are set on this phone, need no signal and send nothing.
+        Reminders come around 9 AM, once a day at most. They need no signal and send nothing.
       </Footnote>
     </StackScreen>
   );

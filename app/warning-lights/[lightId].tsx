@@ -8,7 +8,7 @@ import { GuideDisclaimer } from '@components/warningLights/GuideDisclaimer';
 import { LightHeading } from '@components/warningLights/LightHeading';
 import { findWarningLight, listAdvice } from '@lib/domain/warningLightGuide';
 
-export default function WarningLightScreen() {
+export default function WarningLightRoute() {
   const { lightId } = useLocalSearchParams<{ lightId: string }>();
   const light = findWarningLight(lightId);
   if (!light) return <MissingRecordScreen />;

@@ -11,7 +11,7 @@ import type { Powertrain } from '@contracts/common';
 import { useActiveVehicle } from '@hooks/useData';
 import { searchWarningLights } from '@lib/domain/warningLightGuide';
 
-export default function WarningLightsScreen() {
+export default function WarningLightsRoute() {
   const vehicle = useActiveVehicle();
   const [powertrain, setPowertrain] = useState<Powertrain>(vehicle?.powertrain ?? 'gas');
   const [query, setQuery] = useState('');

@@ -43,31 +43,31 @@ export function NarrativeSection({ vehicle, figures, summary }: NarrativeSection
   const hasConsent = useHasAiConsent();
   const request = useSummaryRequest({ vehicleId: vehicle.id, year: figures.year });
   const onGenerate = () => void generateSummary(runtime, vehicle, figures);
+  const isRunning = request?.status === 'running';
+  const canRequest = hasConsent && !isRunning && !isYearEmpty(figures);
 
-  if (request?.status === 'running') {
-    return (
-      <AiProgress
-        title={`Writing up ${figures.year}`}
-        subject="the totals"
-        step={request.step}
-        onCancel={request.cancel}
-      />
-    );
-  }
   return (
     <>
       {summary && (
         <NarrativeCard
           summary={summary}
           isOutdated={!isEqual(summary.totals, toAnnualTotals(figures))}
-          onRegenerate={hasConsent && !isYearEmpty(figures) ? onGenerate : undefined}
+          onRegenerate={canRequest ? onGenerate : undefined}
         />
       )}
-      {request && <FailureNotice failure={request.failure} />}
+      {isRunning && (
+        <AiProgress
+          title={`Writing up ${figures.year}`}
+          subject="the totals"
+          step={request.step}
+          onCancel={request.cancel}
+        />
+      )}
+      {request?.status === 'failed' && <FailureNotice failure={request.failure} />}
       {!hasConsent && (
         <ConsentPrompt purpose={summary ? 'regenerate this summary' : 'get a written summary'} />
       )}
-      {hasConsent && !summary && <NarrativeOffer year={figures.year} onGenerate={onGenerate} />}
+      {canRequest && !summary && <NarrativeOffer year={figures.year} onGenerate={onGenerate} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ export const ELECTRIC_LIGHTS = [
     name: 'Electric drive',
     color: 'red',
     shape: 'A car seen from the side with an exclamation mark',
-    keywords: 'EV hybrid system fault high voltage service point yellow amber orange',
+    keywords: 'EV hybrid system fault high voltage battery service point yellow amber orange',
     powertrains: HIGH_VOLTAGE_POWERTRAINS,
     steady: {
       severity: 'urgent',

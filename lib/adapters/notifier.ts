@@ -41,12 +41,13 @@ function scheduleReminder({ date, title, body, target }: Reminder): Promise<stri
 export function createNotifier(): Notifier {
   // Without a handler, a reminder that arrives while the app is open is discarded.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
 
   return {
