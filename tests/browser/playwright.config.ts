@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './support/chromium';
 
 // With PREVIEW_PORT set, the tests use that running preview and start no server.
-const { PREVIEW_PORT } = process.env;
+const PREVIEW_PORT = process.env.PREVIEW_PORT;
 const baseURL = `http://localhost:${PREVIEW_PORT ?? 8081}`;
 
 export default defineConfig({

@@ -15,7 +15,8 @@ const STATES_DIRECTORY = path.join(__dirname, 'screenshots');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../artifacts/screenshots');
 const MIN_HIDDEN_HEIGHT = 24;
 
-const { SCHEME, WIDTH } = process.env;
+const SCHEME = process.env.SCHEME;
+const WIDTH = process.env.WIDTH;
 const schemes = (['light', 'dark'] as const).filter((scheme) => !SCHEME || scheme === SCHEME);
 const phones = PHONES.filter(({ width }) => !WIDTH || width === Number(WIDTH));
 
