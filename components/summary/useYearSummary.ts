@@ -8,8 +8,9 @@ import {
   findSummary,
   listSummaryYears,
 } from '@lib/domain/annualSummary/summaryYears';
-import { calculateYearFigures, listRequiredTripYears } from '@lib/domain/annualSummary/yearFigures';
+import { calculateYearFigures } from '@lib/domain/annualSummary/yearFigures';
 import type { Vehicle } from '@lib/domain/records/vehicle';
+import { listRequiredTripYears } from '@lib/domain/yearDistance';
 
 /** `figures` is null while the trips that the year's distance depends on are loading. */
 export function useYearSummary(vehicle: Vehicle) {

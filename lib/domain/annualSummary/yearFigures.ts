@@ -45,11 +45,6 @@ function countThemes(diagnoses: readonly Diagnosis[]): ThemeCount[] {
   );
 }
 
-/** Trips hold odometer values, so the distance of `year` needs the trips of these years loaded. */
-export function listRequiredTripYears(year: number): number[] {
-  return [year - 1, year, year + 1];
-}
-
 export function calculateYearFigures(
   { vehicle, records, odometerEntries }: Omit<ScheduleInput, 'today'>,
   year: number,
