@@ -24,7 +24,7 @@ export default function MileageRatesRoute() {
           label="Today's rate"
           value={formatRate(rateCentsPerMile)}
           unit="a mile"
-          detail="Each trip gets the rate of its date when you save it, and keeps it."
+          detail="A saved trip keeps the rate of its date."
         />
       </Card>
       <RateStatus year={currentYear} />
