@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { DiagnosisRow } from '@components/diagnoses/DiagnosisRow';
-import { SearchField } from '@components/ui/SearchField';
 import { useRecords } from '@hooks/useData';
 import { useSearch } from '@hooks/useSearch';
 import { formatCount } from '@lib/format/formatNumber';
 import { getDiagnosisSearchText } from '@lib/format/search';
 
 import { RecordList } from './RecordList';
+import { RecordSearchField } from './RecordSearchField';
 import type { SegmentProps } from './SegmentProps';
 
 export function DiagnosesSegment({ vehicle: { id, unit } }: SegmentProps) {
@@ -19,7 +19,9 @@ export function DiagnosesSegment({ vehicle: { id, unit } }: SegmentProps) {
       collection="diagnoses"
       noun="Diagnosis"
       matches={matches}
-      header={<SearchField label="Search diagnoses" value={query} onChangeText={setQuery} />}
+      header={
+        <RecordSearchField label="Search diagnoses" initialQuery={query} onQueryChange={setQuery} />
+      }
       renderRow={(diagnosis) => <DiagnosisRow diagnosis={diagnosis} unit={unit} />}
       formatMonthTotal={({ length }) => formatCount(length, 'diagnosis', 'diagnoses')}
       addAction={{ label: 'Diagnose a concern', onPress: () => router.navigate('/diagnose') }}

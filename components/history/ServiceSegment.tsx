@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ServiceRecordRow } from '@components/serviceRecords/ServiceRecordRow';
 import { SpendingSummary } from '@components/serviceRecords/SpendingSummary';
 import { type Action, Button } from '@components/ui/Button';
-import { SearchField } from '@components/ui/SearchField';
 import { spacing } from '@constants/theme';
 import { useRecords } from '@hooks/useData';
 import { useIsReadOnly } from '@hooks/usePlan';
@@ -17,6 +16,7 @@ import { formatCents } from '@lib/format/formatNumber';
 import { getServiceSearchText } from '@lib/format/search';
 
 import { RecordList } from './RecordList';
+import { RecordSearchField } from './RecordSearchField';
 import type { SegmentProps } from './SegmentProps';
 
 const SCAN_ACTION: Action = {
@@ -50,7 +50,11 @@ export function ServiceSegment({ vehicle: { id, unit } }: SegmentProps) {
         <>
           <View style={styles.toolbar}>
             <View style={styles.search}>
-              <SearchField label="Search records" value={query} onChangeText={setQuery} />
+              <RecordSearchField
+                label="Search records"
+                initialQuery={query}
+                onQueryChange={setQuery}
+              />
             </View>
             {!isReadOnly && (
               <Button

@@ -1,97 +1,115 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { memo, use } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@components/ui/AppText';
 import { FieldFrame } from '@components/ui/FieldFrame';
 import { KEYBOARD_TYPES, NEXT_FIELD_PROPS } from '@components/ui/form/FormTextField';
-import { useFormField } from '@components/ui/form/useFormField';
+import { FieldRegistryContext } from '@components/ui/form/useFormField';
 import { IconButton } from '@components/ui/IconButton';
 import { MIN_TOUCH_SIZE, radius, spacing, typography } from '@constants/theme';
 import { usePalette } from '@context/AppearanceContext';
-import type { ServiceCategory } from '@contracts/extractReceipt';
-import { getLineItemCategory } from '@lib/forms/serviceForm';
+import { getLineItemCategory, type LineItemValues } from '@lib/forms/serviceForm';
 
 import { CategoryButton } from './CategoryButton';
 
 interface LineItemInputsProps {
   index: number;
+  item: LineItemValues;
+  descriptionError: string | undefined;
+  amountError: string | undefined;
   autoFocus: boolean;
-  onRemove: () => void;
+  onChange: (index: number, changes: Partial<LineItemValues>) => void;
+  onRemove: (index: number) => void;
 }
 
-export function LineItemInputs({ index, autoFocus, onRemove }: LineItemInputsProps) {
+const MIN_INPUT_WIDTH = 92;
+const MAX_FONT_SCALE = 2;
+
+/** Takes its values as props, not from the form's context, so that a keystroke renders one row. */
+export const LineItemInputs = memo(function LineItemInputs({
+  index,
+  item,
+  descriptionError,
+  amountError,
+  autoFocus,
+  onChange,
+  onRemove,
+}: LineItemInputsProps) {
   const { text, field, tones } = usePalette();
-  const description = useFormField<string>(`lineItems.${index}.description`);
-  const category = useFormField<ServiceCategory | null>(`lineItems.${index}.category`);
-  const amount = useFormField<string>(`lineItems.${index}.amountCents`);
+  const registerField = use(FieldRegistryContext);
+  // With large text the amount no longer fits beside the description, and wraps below it.
+  const minWidth = MIN_INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const label = `Item ${index + 1}`;
-  const invalidField = description.error ? description : amount;
+  const error = descriptionError ?? amountError;
   const inputProps = {
     ...NEXT_FIELD_PROPS,
     placeholderTextColor: text.tertiary,
-    maxFontSizeMultiplier: 2,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
   };
 
+  function registerFrame(view: View | null) {
+    registerField(`lineItems.${index}.description`, view);
+    registerField(`lineItems.${index}.amountCents`, view);
+  }
+
   return (
-    <View style={[styles.frame, Boolean(invalidField.error) && styles.invalidFrame]}>
-      <FieldFrame
-        label={label}
-        isLabelHidden
-        error={invalidField.error}
-        frameRef={invalidField.frameRef}
-      >
+    <View style={[styles.frame, error !== undefined && styles.invalidFrame]}>
+      <FieldFrame label={label} isLabelHidden error={error} frameRef={registerFrame}>
         <View style={styles.row}>
-          <View style={styles.descriptionColumn}>
-            <TextInput
-              {...inputProps}
-              aria-label={`${label} description`}
-              placeholder="Work or part"
-              autoFocus={autoFocus}
-              value={description.value}
-              onChangeText={description.setValue}
-              style={[styles.input, styles.description, { color: text.primary }]}
-            />
-            <CategoryButton
-              label={`${label} category`}
-              value={getLineItemCategory({
-                category: category.value,
-                description: description.value,
-              })}
-              onChange={category.setValue}
-            />
-          </View>
-          <View
-            style={[
-              styles.amountBox,
-              { backgroundColor: amount.error ? tones.danger.tint : field },
-            ]}
-          >
-            <AppText tone="supporting">$</AppText>
-            <TextInput
-              {...inputProps}
-              aria-label={`${label} amount`}
-              keyboardType={KEYBOARD_TYPES.signedDecimal}
-              value={amount.value}
-              onChangeText={amount.setValue}
-              style={[styles.input, styles.amount, { color: text.primary }]}
-            />
+          <View style={styles.inputs}>
+            <View style={[styles.descriptionColumn, { minWidth }]}>
+              <TextInput
+                {...inputProps}
+                aria-label={`${label} description`}
+                accessibilityHint={descriptionError}
+                placeholder="Work or part"
+                autoFocus={autoFocus}
+                value={item.description}
+                onChangeText={(description) => onChange(index, { description })}
+                style={[styles.input, styles.description, { color: text.primary }]}
+              />
+              <CategoryButton
+                label={`${label} category`}
+                value={getLineItemCategory(item)}
+                onChange={(category) => onChange(index, { category })}
+              />
+            </View>
+            <View
+              style={[
+                styles.amountBox,
+                { minWidth, backgroundColor: amountError ? tones.danger.tint : field },
+              ]}
+            >
+              <AppText tone="supporting">$</AppText>
+              <TextInput
+                {...inputProps}
+                aria-label={`${label} amount`}
+                accessibilityHint={amountError}
+                keyboardType={KEYBOARD_TYPES.signedDecimal}
+                value={item.amountCents}
+                onChangeText={(amountCents) => onChange(index, { amountCents })}
+                style={[styles.input, styles.amount, { color: text.primary }]}
+              />
+            </View>
           </View>
           <IconButton
             label={`Remove item ${index + 1}`}
             icon="close"
             size={20}
             tone="tertiary"
-            onPress={onRemove}
+            onPress={() => onRemove(index)}
           />
         </View>
       </FieldFrame>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: spacing.lg },
   invalidFrame: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
+  inputs: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   descriptionColumn: { flex: 1, marginRight: spacing.sm },
   input: {
     ...typography.input,
@@ -104,8 +122,8 @@ const styles = StyleSheet.create({
   amountBox: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '32%',
-    minWidth: 92,
+    width: '36%',
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.field,
   },

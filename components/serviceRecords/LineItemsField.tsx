@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/RowGroup';
 import { SectionHeader } from '@components/ui/SectionHeader';
@@ -9,30 +7,31 @@ import { LineItemInputs } from './LineItemInputs';
 import { useLineItems } from './useLineItems';
 
 export function LineItemsField() {
-  const { items, addItem, removeItem } = useLineItems();
-  const [addedIndex, setAddedIndex] = useState<number>();
-
-  function addEmptyItem() {
-    setAddedIndex(items.length);
-    addItem(EMPTY_LINE_ITEM);
-  }
-
+  const { items, addItem, updateItem, removeItem, getItemError } = useLineItems();
   return (
     <>
       <SectionHeader title="Line items" />
       <RowGroup>
-        {items.map((_, index) => (
+        {items.map((item, index) => (
           <LineItemInputs
             key={index}
             index={index}
-            autoFocus={index === addedIndex}
-            onRemove={() => {
-              setAddedIndex(undefined);
-              removeItem(index);
-            }}
+            item={item}
+            descriptionError={getItemError(index, 'description')}
+            amountError={getItemError(index, 'amountCents')}
+            // A blank row after the first can only be one that the user has just added.
+            autoFocus={index > 0 && item.description === ''}
+            onChange={updateItem}
+            onRemove={removeItem}
           />
         ))}
-        <Button label="Add item" icon="plus" variant="text" size="small" onPress={addEmptyItem} />
+        <Button
+          label="Add item"
+          icon="plus"
+          variant="text"
+          size="small"
+          onPress={() => addItem(EMPTY_LINE_ITEM)}
+        />
       </RowGroup>
     </>
   );

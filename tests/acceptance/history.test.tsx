@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addCalendarDays } from '@lib/domain/calendarDate';
 
 import { buildDiagnosis, buildServiceRecord, buildVehicle } from '../../dev/builders';
-import { advanceTime, fillFields, press, triggerEvent } from '../support/interactions';
+import { advanceTime, fillField, press, triggerEvent } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { TODAY } from '../support/today';
 
@@ -22,6 +22,11 @@ const serviceRecords = [oilChange, brakeJob, oldBattery];
 
 const openHistory = (options = {}) =>
   renderApp({ url: '/history', records: { serviceRecords }, ...options });
+
+async function search(label, query) {
+  await fillField(label, query);
+  await advanceTime(200);
+}
 
 function swipeToDelete(title) {
   const event = { nativeEvent: { actionName: 'delete' } };
@@ -76,7 +81,7 @@ describe('search', () => {
   it('narrows the service records', async () => {
     await openHistory();
 
-    await fillFields({ 'Search records': 'lakev' });
+    await search('Search records', 'lakev');
 
     expect(screen.getByText('Front pads')).toBeOnTheScreen();
     expect(screen.queryByText('Oil change')).toBeNull();
@@ -85,7 +90,7 @@ describe('search', () => {
   it('says when nothing matches', async () => {
     await openHistory();
 
-    await fillFields({ 'Search records': 'muffler' });
+    await search('Search records', 'muffler');
 
     expect(screen.getByText('Nothing found')).toBeOnTheScreen();
   });
@@ -95,7 +100,7 @@ describe('search', () => {
     await openHistory({ records: { diagnoses } });
 
     await press('Diagnoses');
-    await fillFields({ 'Search diagnoses': 'puddle' });
+    await search('Search diagnoses', 'puddle');
 
     expect(screen.getByText('Coolant leak')).toBeOnTheScreen();
     expect(screen.queryByText('Low tire pressure')).toBeNull();

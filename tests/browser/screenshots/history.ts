@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildServiceRecord, buildVehicle } from '../../../dev/builders';
 import { fillFields, press } from '../support/preview';
 import type { ScreenState } from '../support/ScreenState';
@@ -19,6 +21,11 @@ const longRecord = buildServiceRecord({
   totalCents: 2_100_000,
 });
 
+const search = (query: string) => async (page: Page) => {
+  await fillFields(page, { 'Search records': query });
+  await page.getByText(/spending$/).waitFor({ state: 'hidden' });
+};
+
 export const screens: ScreenState[] = [
   { name: 'service', scenario: 'driver', url },
   { name: 'service-empty', vehicles: [buildVehicle({ powertrain: 'bev' })], url },
@@ -28,13 +35,13 @@ export const screens: ScreenState[] = [
     name: 'search',
     scenario: 'driver',
     url,
-    steps: (page) => fillFields(page, { 'Search records': 'tire' }),
+    steps: search('tire'),
   },
   {
     name: 'search-no-match',
     scenario: 'driver',
     url,
-    steps: (page) => fillFields(page, { 'Search records': 'muffler' }),
+    steps: search('muffler'),
   },
   { name: 'diagnoses', scenario: 'driver', url: '/history?segment=diagnoses' },
   { name: 'diagnoses-empty', vehicles: [buildVehicle()], url: '/history?segment=diagnoses' },
