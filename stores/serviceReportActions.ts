@@ -21,7 +21,7 @@ export interface ServiceReportOptions {
 }
 
 /** The newest records that have a photo, up to the limit. */
-export function selectReceiptRecords(records: readonly ServiceRecord[]): ServiceRecord[] {
+function selectReceiptRecords(records: readonly ServiceRecord[]): ServiceRecord[] {
   return records.filter((record) => record.photoId).slice(0, MAX_REPORT_RECEIPT_COUNT);
 }
 
