@@ -7,7 +7,6 @@ import type { CallResult } from '@lib/services/functionCall';
 import type { AppRuntime } from './runtime';
 import { hasAiConsent } from './settingsActions';
 
-export type { AiFailure };
 export type AiResult<Value> = { ok: true; value: Value } | { ok: false; failure: AiFailure };
 
 interface AiRequestScope {

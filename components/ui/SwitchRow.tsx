@@ -17,7 +17,10 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not translate `aria-*` props for the phone.
+          accessible
+          accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
