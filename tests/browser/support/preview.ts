@@ -31,7 +31,9 @@ export async function openPreview(page: Page, options: PreviewOptions) {
 /** Locates the topmost visible control with this accessible name or text. */
 export function locateControl(page: Page, name: string | RegExp) {
   const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
-  return control.filter({ visible: true }).last();
+  // Inactive tabs stay laid out beneath the active one.
+  const exposedElement = page.locator(':not([aria-hidden="true"] *)');
+  return control.and(exposedElement).filter({ visible: true }).last();
 }
 
 export async function press(page: Page, name: string | RegExp) {
