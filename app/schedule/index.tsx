@@ -3,7 +3,7 @@ import { ActiveVehicleRoute } from '@components/vehicles/ActiveVehicleRoute';
 
 export default function ScheduleRoute() {
   return (
-    <ActiveVehicleRoute title="Schedule">
+    <ActiveVehicleRoute title="Schedule" keepsInitialVehicle={false}>
       {(vehicle) => <ScheduleScreen vehicle={vehicle} />}
     </ActiveVehicleRoute>
   );

@@ -12,6 +12,8 @@ interface ActiveVehicleRouteProps {
   title: string;
   emptyMessage?: string;
   isTab?: boolean;
+  /** A reminder can switch vehicles under an open form, which must still save to its own. */
+  keepsInitialVehicle?: boolean;
   children: (vehicle: Vehicle) => ReactNode;
 }
 
@@ -20,12 +22,13 @@ export function ActiveVehicleRoute({
   title,
   emptyMessage = 'Everything in Milewright belongs to a vehicle.',
   isTab = false,
+  keepsInitialVehicle = !isTab,
   children,
 }: ActiveVehicleRouteProps) {
   const activeVehicle = useActiveVehicle();
-  // A reminder can switch vehicles under an open form, which must still save to its own.
   const [initialVehicleId] = useState(activeVehicle?.id);
-  const vehicle = useVehicleById(isTab ? undefined : initialVehicleId) ?? activeVehicle;
+  const vehicle =
+    useVehicleById(keepsInitialVehicle ? initialVehicleId : undefined) ?? activeVehicle;
   if (vehicle) return <Fragment key={vehicle.id}>{children(vehicle)}</Fragment>;
 
   const EmptyScreen = isTab ? VehicleTabScreen : StackScreen;
