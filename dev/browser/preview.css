@@ -37,6 +37,12 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
   left: 23px;
 }
 
+/* A covered screen keeps its size, as on a phone. At zero size, its list would render every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* In a desktop window, the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {
