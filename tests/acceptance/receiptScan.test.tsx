@@ -171,7 +171,7 @@ describe('consent and quota', () => {
     await scanReceipt({ hasConsent: false });
 
     await press('Review AI access');
-    await setSwitch(/Allow AI features/, true);
+    await setSwitch('Allow AI features', true);
     await navigateBack();
     await press('Read the receipt');
 
