@@ -1,3 +1,4 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type glyphMap from '../assets/icons/glyphMap.json';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Any Material Community icon can be added: use its name, then run `npm run icons`. */
+export type IconName = keyof typeof glyphMap;

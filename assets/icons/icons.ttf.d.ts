@@ -1,0 +1,3 @@
+/** Metro's id of the asset. */
+declare const assetId: number;
+export default assetId;
