@@ -4,7 +4,7 @@ import { usePalette } from '@context/AppearanceContext';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'tone'> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

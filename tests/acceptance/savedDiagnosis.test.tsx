@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { buildDiagnosis } from '../../dev/builders';
-import { advanceTime, fillField, fillFields, navigateTo, press } from '../support/interactions';
+import {
+  advanceTime,
+  fillField,
+  fillFields,
+  navigateTo,
+  press,
+  pressAndroidBack,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -40,6 +47,15 @@ test('Share hands the message for the mechanic to the share sheet', async () => 
   await press('Share');
 
   expect(share).toHaveBeenCalledWith({ message: diagnosis.mechanicText });
+});
+
+test('dismissing the enlarged photo returns to the diagnosis', async () => {
+  await renderDiagnosis();
+  await press('Your photo, enlarge');
+  expect(screen.queryByText('What it means')).toBeNull();
+
+  await (Platform.OS === 'android' ? pressAndroidBack() : press('Close'));
+  expect(screen.getByText('What it means')).toBeOnTheScreen();
 });
 
 test('a missing photo file shows a placeholder', async () => {
