@@ -4,7 +4,6 @@ import { useState } from 'react';
 
 import { LaunchGate } from '@components/launch/LaunchGate';
 import { RuntimeContext } from '@context/RuntimeContext';
-import { ServicesContext } from '@context/ServicesContext';
 import type { Services } from '@lib/services/Services';
 import { createRuntime } from '@stores/runtime';
 
@@ -16,12 +15,10 @@ void SplashScreen.preventAutoHideAsync();
 export function AppRoot({ services }: { services: Services }) {
   const [runtime] = useState(() => createRuntime(services));
   return (
-    <ServicesContext value={services}>
-      <RuntimeContext value={runtime}>
-        <LaunchGate>
-          <ExpoRoot context={routeContext} />
-        </LaunchGate>
-      </RuntimeContext>
-    </ServicesContext>
+    <RuntimeContext value={runtime}>
+      <LaunchGate>
+        <ExpoRoot context={routeContext} />
+      </LaunchGate>
+    </RuntimeContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import type { Offer } from '@lib/services/Billing';
 
 export type OffersState =

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 
 /** Returns undefined while loading, and null when the file is missing. */
 export function usePhotoUri(photoId: string): string | null | undefined {

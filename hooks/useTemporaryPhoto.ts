@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import type { EncodedPhoto } from '@lib/services/PhotoSource';
 
 /** State for a photo that is not saved yet. Its file is deleted on replacement and on unmount. */

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@context/RuntimeContext';
-import { useServices } from '@context/ServicesContext';
+import { useRuntime, useServices } from '@context/RuntimeContext';
 import { getSignalStatus, type SignalStatus } from '@lib/domain/openTrip';
 import { getLastFixTimestampMs } from '@lib/domain/trackDistance';
 import type { LocationAccess, LocationProblem } from '@lib/services/LocationTracker';

@@ -6,7 +6,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { StackScreen } from '@components/ui/screen/StackScreen';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { SENT_FIELDS } from '@constants/sentFields';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 
 export default function AiAccessRoute() {
   const { providerName } = useServices().aiClient;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Button } from '@components/ui/Button';
 import { ProseScreen } from '@components/ui/screen/ProseScreen';
 import { getPrivacyNotice } from '@constants/legal/privacyNotice';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 
 export default function PrivacyRoute() {
   const { providerName } = useServices().aiClient;

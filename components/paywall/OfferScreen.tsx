@@ -8,7 +8,7 @@ import { Footnote } from '@components/ui/Footnote';
 import { LoadingState } from '@components/ui/LoadingState';
 import { Notice } from '@components/ui/Notice';
 import { StackScreen } from '@components/ui/screen/StackScreen';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import type { PlanId } from '@contracts/verifySubscription';
 import { useOffers } from '@hooks/useOffers';
 import { usePurchaseFlow } from '@hooks/usePurchaseFlow';

@@ -4,7 +4,7 @@ import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { StackScreen } from '@components/ui/screen/StackScreen';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import { usePurchaseFlow } from '@hooks/usePurchaseFlow';
 
 /** Replaces the offer, so that a user who has paid is not asked to pay again. */

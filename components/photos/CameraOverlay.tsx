@@ -5,7 +5,7 @@ import { Linking, ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@components/ui/EmptyState';
 import { LoadingState } from '@components/ui/LoadingState';
 import { PAGE_INSET } from '@constants/theme';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import { useOnForeground } from '@hooks/useOnForeground';
 
 import { CaptureReview } from './CaptureReview';

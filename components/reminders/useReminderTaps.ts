@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 
 import { useOpenReminderTarget } from './useOpenReminderTarget';
 

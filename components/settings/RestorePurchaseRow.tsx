@@ -1,7 +1,7 @@
 import { describeProblem } from '@components/subscription/describeProblem';
 import { ListRow } from '@components/ui/ListRow';
 import { useOverlays } from '@components/ui/overlay/OverlayContext';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import { usePurchaseFlow } from '@hooks/usePurchaseFlow';
 
 export function RestorePurchaseRow() {

@@ -1,5 +1,5 @@
 import { Notice } from '@components/ui/Notice';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import { useSubscriptionStatus } from '@hooks/useSubscriptionStatus';
 
 const PENDING_NOTICE_PROPS = { tone: 'accent', icon: 'clock-outline', isAlert: true } as const;

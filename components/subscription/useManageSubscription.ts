@@ -1,5 +1,5 @@
 import { useActionRunner } from '@components/ui/useActionRunner';
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 
 export function useManageSubscription(): () => void {
   const { billing } = useServices();

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '@context/ServicesContext';
+import { useServices } from '@context/RuntimeContext';
 import { getToday } from '@lib/domain/calendarDate';
 import { formatFullDate } from '@lib/format/formatDate';
 
