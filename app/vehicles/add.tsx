@@ -12,7 +12,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { useToday } from '@hooks/useClock';
 import { useData } from '@hooks/useData';
 import { useCanAddVehicle } from '@hooks/usePlan';
-import { createAddVehicleSchema } from '@lib/format/vehicleForm';
+import { createAddVehicleSchema } from '@lib/forms/vehicleForm';
 import { addVehicle } from '@stores/vehicleActions';
 
 const BLANK_FIELDS = { make: '', model: '', year: '', nickname: '', powertrain: '', odometer: '' };

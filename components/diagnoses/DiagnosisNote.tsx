@@ -4,7 +4,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { MAX_NOTE_LENGTH } from '@contracts/diagnose';
 import { useDiagnosisState } from '@hooks/useDiagnosisState';
 import { hasPhrase, togglePhrase } from '@lib/domain/notePhrases';
-import { diagnosisNoteField } from '@lib/format/diagnosisForm';
+import { diagnosisNoteField } from '@lib/forms/diagnosisForm';
 import { setDiagnosisNote } from '@stores/diagnosisActions';
 
 // Things that matter to a diagnosis and that a photo cannot show.

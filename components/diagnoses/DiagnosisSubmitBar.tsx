@@ -6,7 +6,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { useDiagnosisState } from '@hooks/useDiagnosisState';
 import { useHasAiConsent, useRemainingQuota } from '@hooks/usePlan';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { diagnosisNoteField } from '@lib/format/diagnosisForm';
+import { diagnosisNoteField } from '@lib/forms/diagnosisForm';
 import { setDiagnosisPhoto } from '@stores/diagnosisActions';
 
 import { useDiagnosisSubmission } from './useDiagnosisSubmission';

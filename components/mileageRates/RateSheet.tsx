@@ -6,7 +6,7 @@ import { FormTextField } from '@components/ui/form/FormTextField';
 import { useRuntime } from '@context/RuntimeContext';
 import { useRateOverrides } from '@hooks/useMileageRates';
 import { formatPublishedRates } from '@lib/format/formatTrip';
-import { rateFormSchema } from '@lib/format/tripForm';
+import { rateFormSchema } from '@lib/forms/tripForm';
 import { setRateOverride } from '@stores/mileageRateActions';
 
 interface RateSheetProps {

@@ -9,9 +9,9 @@ import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import { convertToWholeUnits } from '@lib/domain/distance';
 import type { OdometerReading } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { createDateField, odometerField, requireField } from '@lib/format/fieldSchemas';
 import { formatNumber } from '@lib/format/formatNumber';
 import { describeOdometerEntry } from '@lib/format/odometerText';
+import { createDateField, odometerField, requireField } from '@lib/forms/fieldSchemas';
 import { createBaseRecord, saveRecord } from '@stores/recordActions';
 
 import { useOdometerConfirmation } from './useOdometerConfirmation';

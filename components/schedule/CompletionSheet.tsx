@@ -13,8 +13,8 @@ import { convertToWholeUnits } from '@lib/domain/distance';
 import { getCurrentOdometer } from '@lib/domain/odometer';
 import type { Completion, ScheduleItem } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { allowBlank, createDateField, odometerField } from '@lib/format/fieldSchemas';
 import { formatWholeNumberInput } from '@lib/format/formatNumber';
+import { allowBlank, createDateField, odometerField } from '@lib/forms/fieldSchemas';
 import { createBaseRecord, saveRecord } from '@stores/recordActions';
 
 import { CompletionFields, type CompletionValues } from './CompletionFields';

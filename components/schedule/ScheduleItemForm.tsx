@@ -11,8 +11,8 @@ import { editDistance } from '@lib/domain/distance';
 import type { ScheduleItem } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import { findDefaultInterval } from '@lib/domain/scheduleItems';
-import { formatIntervalFields, scheduleItemFormSchema } from '@lib/format/scheduleItemForm';
 import { describeInterval } from '@lib/format/scheduleText';
+import { formatIntervalFields, scheduleItemFormSchema } from '@lib/forms/scheduleItemForm';
 import { saveRecord } from '@stores/recordActions';
 import { addCustomItem } from '@stores/scheduleActions';
 

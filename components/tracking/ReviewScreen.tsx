@@ -9,7 +9,7 @@ import type { Vehicle } from '@lib/domain/records/vehicle';
 import { getShortName } from '@lib/domain/vehicle';
 import { formatCount, formatDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
-import { createTripFormValues } from '@lib/format/tripForm';
+import { createTripFormValues } from '@lib/forms/tripForm';
 import { discardOpenTrip, saveTrackedTrip } from '@stores/trackingActions';
 
 import { BridgedGapNotice } from './BridgedGapNotice';

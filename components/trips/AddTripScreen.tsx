@@ -6,7 +6,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import { getCurrentOdometer } from '@lib/domain/odometer';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { createTripFormValues, type TripFormValues } from '@lib/format/tripForm';
+import { createTripFormValues, type TripFormValues } from '@lib/forms/tripForm';
 import { addTrip } from '@stores/tripActions';
 import type { VehicleStatus } from '@stores/vehicleStatus';
 

@@ -9,7 +9,7 @@ import { applyRate } from '@lib/domain/mileageRate';
 import type { Trip } from '@lib/domain/records/trip';
 import { formatCents } from '@lib/format/formatNumber';
 import { formatTripDistance, formatTripRate } from '@lib/format/formatTrip';
-import { createTripDistanceSchema, type TripFormValues } from '@lib/format/tripForm';
+import { createTripDistanceSchema, type TripFormValues } from '@lib/forms/tripForm';
 
 import { useDraftRate } from './useDraftRate';
 

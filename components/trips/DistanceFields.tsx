@@ -4,7 +4,7 @@ import { Columns } from '@components/ui/Columns';
 import { FormChoiceField } from '@components/ui/form/FormChoiceField';
 import { FormTextField } from '@components/ui/form/FormTextField';
 import type { DistanceUnit } from '@contracts/common';
-import type { TripFormValues } from '@lib/format/tripForm';
+import type { TripFormValues } from '@lib/forms/tripForm';
 
 const ENTRY_MODES = [
   { value: 'distance', label: 'By distance' },

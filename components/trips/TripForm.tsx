@@ -11,7 +11,7 @@ import { convertToWholeUnits } from '@lib/domain/distance';
 import type { Trip } from '@lib/domain/records/trip';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import type { TripFields } from '@lib/domain/trip';
-import { createTripFormSchema, type TripFormValues } from '@lib/format/tripForm';
+import { createTripFormSchema, type TripFormValues } from '@lib/forms/tripForm';
 
 import { DeductionFields } from './DeductionFields';
 import { DistanceFields } from './DistanceFields';

@@ -7,6 +7,8 @@ import {
   type ChargingLocationType,
   type ChargingSession,
 } from '@lib/domain/records/evLogs';
+import { formatAmountInput, formatWholeNumberInput } from '@lib/format/formatNumber';
+
 import {
   allowBlank,
   amountField,
@@ -14,8 +16,7 @@ import {
   createDecimalField,
   createWholeNumberField,
   requireField,
-} from '@lib/format/fieldSchemas';
-import { formatAmountInput, formatWholeNumberInput } from '@lib/format/formatNumber';
+} from './fieldSchemas';
 
 const percentField = allowBlank(createWholeNumberField(0, 100));
 

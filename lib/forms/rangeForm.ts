@@ -6,12 +6,13 @@ import type { DistanceUnit } from '@contracts/common';
 import type { CalendarDate } from '@lib/domain/calendarDate';
 import { getEstimatedRange } from '@lib/domain/rangeTrend';
 import type { RangeReading } from '@lib/domain/records/evLogs';
+
 import {
   createDateField,
   createDecimalField,
   createWholeNumberField,
   requireField,
-} from '@lib/format/fieldSchemas';
+} from './fieldSchemas';
 
 function getDisplayedRange(reading: RangeReading, unit: DistanceUnit): number {
   return round(getEstimatedRange(reading, unit), 1);

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { SERVICE_CATEGORIES } from '@contracts/extractReceipt';
 
-import { buildServiceRecord } from '../../dev/builders';
 import { createServiceFormSchema } from './serviceForm';
 import {
   createCompletionValues,
@@ -11,6 +10,7 @@ import {
   EMPTY_LINE_ITEM,
   toServiceFormValues,
 } from './serviceFormValues';
+import { buildServiceRecord } from '../../dev/builders';
 
 const TODAY = '2026-12-18';
 const scheduleItems = [

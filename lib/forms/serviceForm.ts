@@ -12,6 +12,9 @@ import type { CalendarDate } from '@lib/domain/calendarDate';
 import { suggestCategory, suggestScheduleCodes } from '@lib/domain/lineItemSuggestions';
 import type { ScheduleItem, ServiceRecord } from '@lib/domain/records/maintenance';
 import { sumLineItemCents } from '@lib/domain/spending';
+import { formatCents } from '@lib/format/formatNumber';
+import { parseAmountCents } from '@lib/format/parseNumber';
+
 import {
   allowBlank,
   amountField,
@@ -19,9 +22,7 @@ import {
   createTextField,
   odometerField,
   signedAmountField,
-} from '@lib/format/fieldSchemas';
-import { formatCents } from '@lib/format/formatNumber';
-import { parseAmountCents } from '@lib/format/parseNumber';
+} from './fieldSchemas';
 
 export const LINE_ITEM_LIMIT_MESSAGE = `A record can have up to ${MAX_LINE_ITEM_COUNT} line items.`;
 

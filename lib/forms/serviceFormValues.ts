@@ -6,9 +6,9 @@ import { convertToWholeUnits } from '@lib/domain/distance';
 import { suggestScheduleCodes } from '@lib/domain/lineItemSuggestions';
 import type { Odometer } from '@lib/domain/records/fields';
 import type { Completion, ScheduleItem, ServiceRecord } from '@lib/domain/records/maintenance';
-import { createDateField } from '@lib/format/fieldSchemas';
 import { formatAmountInput, formatWholeNumberInput } from '@lib/format/formatNumber';
 
+import { createDateField } from './fieldSchemas';
 import type { LineItemValues, ServiceFormValues } from './serviceForm';
 
 export const EMPTY_LINE_ITEM: LineItemValues = { description: '', category: null, amountCents: '' };

@@ -3,12 +3,8 @@ import { z } from 'zod';
 import { MAX_SOFTWARE_NOTES_LENGTH } from '@constants/limits';
 import type { CalendarDate } from '@lib/domain/calendarDate';
 import type { SoftwareUpdate } from '@lib/domain/records/evLogs';
-import {
-  allowBlank,
-  createDateField,
-  createTextField,
-  requireField,
-} from '@lib/format/fieldSchemas';
+
+import { allowBlank, createDateField, createTextField, requireField } from './fieldSchemas';
 
 export function createSoftwareFormSchema(today: CalendarDate) {
   return z.object({

@@ -6,7 +6,7 @@ import type { BaseRecord } from '@lib/domain/records/fields';
 import { getPartitionName } from './valueNames';
 
 /** Chosen so that a page of the largest valid records stays under 512 KB. */
-export const RECORDS_PER_PAGE: Record<CollectionName, number> = {
+const RECORDS_PER_PAGE: Record<CollectionName, number> = {
   odometerReadings: 100,
   scheduleItems: 100,
   completions: 100,

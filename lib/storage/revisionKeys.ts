@@ -1,6 +1,6 @@
 // A stored key is `milewright/v<version>/<name>@<revision>`, with `-deleted` after a tombstone.
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** The name of the marker that exists while a multi-value change is being written. */
 export const PENDING_MARKER_NAME = 'pending';

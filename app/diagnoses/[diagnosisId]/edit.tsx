@@ -6,7 +6,7 @@ import { FormScreen } from '@components/ui/form/FormScreen';
 import { FormTextField } from '@components/ui/form/FormTextField';
 import { useRuntime } from '@context/RuntimeContext';
 import { MAX_NOTE_LENGTH } from '@contracts/diagnose';
-import { diagnosisEditSchema } from '@lib/format/diagnosisForm';
+import { diagnosisEditSchema } from '@lib/forms/diagnosisForm';
 import { saveRecord } from '@stores/recordActions';
 
 export default function EditDiagnosisRoute() {

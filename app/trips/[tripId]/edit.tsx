@@ -4,7 +4,7 @@ import { RecordRoute } from '@components/records/RecordRoute';
 import { TripForm } from '@components/trips/TripForm';
 import { ReadOnlyNotice } from '@components/vehicles/ReadOnlyNotice';
 import { useRuntime } from '@context/RuntimeContext';
-import { createTripFormValues } from '@lib/format/tripForm';
+import { createTripFormValues } from '@lib/forms/tripForm';
 import { editTrip } from '@stores/tripActions';
 
 export default function EditTripRoute() {

@@ -12,7 +12,7 @@ import { useRuntime } from '@context/RuntimeContext';
 import { useToday } from '@hooks/useClock';
 import { useVehicleById } from '@hooks/useData';
 import { useLastDefined } from '@hooks/useLastDefined';
-import { createEditVehicleSchema } from '@lib/format/vehicleForm';
+import { createEditVehicleSchema } from '@lib/forms/vehicleForm';
 import { editVehicle } from '@stores/vehicleActions';
 
 export default function EditVehicleRoute() {

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { UserFacingError } from '@lib/errors';
-import { amountField, requireField } from '@lib/format/fieldSchemas';
+import { amountField, requireField } from '@lib/forms/fieldSchemas';
 
 import { fillField, press, triggerEvent } from '../../../tests/support/interactions';
 import { UiProviders } from '../UiProviders';

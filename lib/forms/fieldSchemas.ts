@@ -3,9 +3,8 @@ import { z } from 'zod';
 
 import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH, MAX_ODOMETER, MIN_MODEL_YEAR } from '@contracts/common';
 import { type CalendarDate, getYear } from '@lib/domain/calendarDate';
-
-import { formatCents, formatNumber } from './formatNumber';
-import { parseAmountCents, parseDecimal, parseWholeNumber } from './parseNumber';
+import { formatCents, formatNumber } from '@lib/format/formatNumber';
+import { parseAmountCents, parseDecimal, parseWholeNumber } from '@lib/format/parseNumber';
 
 type FieldSchema<Value> = z.ZodType<Value, string>;
 

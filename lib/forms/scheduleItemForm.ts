@@ -4,9 +4,9 @@ import { MAX_INTERVAL_MONTHS } from '@constants/limits';
 import { type DistanceUnit, MAX_ODOMETER } from '@contracts/common';
 import { convertToWholeUnits } from '@lib/domain/distance';
 import type { Interval } from '@lib/domain/scheduleItems';
+import { formatWholeNumberInput } from '@lib/format/formatNumber';
 
 import { allowBlank, createTextField, createWholeNumberField, requireField } from './fieldSchemas';
-import { formatWholeNumberInput } from './formatNumber';
 
 export const scheduleItemFormSchema = z
   .object({

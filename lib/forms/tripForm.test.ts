@@ -1,5 +1,5 @@
-import { buildTrip } from '../../dev/builders';
 import { createTripFormSchema, createTripFormValues, rateFormSchema } from './tripForm';
+import { buildTrip } from '../../dev/builders';
 
 const TODAY = '2026-12-18';
 const schema = createTripFormSchema('mi', TODAY);

@@ -31,7 +31,12 @@ it.each([
   ['a large amount', amountField, '1000000.01', 'The limit is $1,000,000.00.'],
   ['a large odometer', odometerField, '2000001', 'Enter 0 to 2,000,000.'],
   ['too much energy', createDecimalField(300, 'kWh'), '300.1', 'The limit is 300 kWh.'],
-  ['a future date', createDateField('2026-12-31'), '2027-01-01', "The date can't be in the future."],
+  [
+    'a future date',
+    createDateField('2026-12-31'),
+    '2027-01-01',
+    "The date can't be in the future.",
+  ],
   ['an impossible date', createDateField('2026-12-31'), '2026-02-30', 'Choose a date.'],
 ])('names the cause for %s', (_description, schema, text, expectedMessage) => {
   expect(getMessage(schema, text)).toBe(expectedMessage);

@@ -6,6 +6,11 @@ import type { DistanceUnit } from '@contracts/common';
 import { type CalendarDate, getYear } from '@lib/domain/calendarDate';
 import { FIRST_RATE_YEAR } from '@lib/domain/mileageRate';
 import type { TripFields } from '@lib/domain/trip';
+import {
+  formatAmountInput,
+  formatDistance,
+  formatWholeNumberInput,
+} from '@lib/format/formatNumber';
 
 import {
   allowBlank,
@@ -16,7 +21,6 @@ import {
   odometerField,
   requireField,
 } from './fieldSchemas';
-import { formatAmountInput, formatDistance, formatWholeNumberInput } from './formatNumber';
 
 export interface TripFormValues {
   date: string;
