@@ -10,6 +10,7 @@ import { formatMonth } from '@lib/format/formatDate';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 import { SectionHeader } from '../SectionHeader';
+import { ListCell } from './ListCell';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface DatedItem {
@@ -94,6 +95,7 @@ export function MonthList<Item extends DatedItem>({
     <FlashList
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       // A record added at the top must come into view.
