@@ -1,7 +1,6 @@
 import type { Settings, Subscription } from '@lib/domain/records/documents';
 
 import { commitChange } from './commitChange';
-import type { DataState } from './dataState';
 import type { AppRuntime } from './runtime';
 
 export function updateSettings(runtime: AppRuntime, fields: Partial<Settings>): Promise<void> {
@@ -17,7 +16,7 @@ export function updateSubscription(runtime: AppRuntime, fields: Partial<Subscrip
 }
 
 /** Consent names a provider, so it does not carry over to another one. */
-export function hasAiConsent(runtime: AppRuntime, state: DataState = runtime.dataStore.getState()) {
+export function hasAiConsent(runtime: AppRuntime, state = runtime.dataStore.getState()) {
   return state.settings.aiConsentProvider === runtime.services.aiClient.providerName;
 }
 

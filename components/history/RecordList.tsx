@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRecordRemoval } from '@components/records/useRecordRemoval';
 import type { Action } from '@components/ui/Button';
@@ -35,6 +36,9 @@ interface RecordListProps<Name extends CollectionName> extends Pick<
   addAction: Action;
 }
 
+/** A list does not stretch its empty state, which would otherwise cling to the top. */
+const EMPTY_STATE_HEIGHT_SHARE = 0.55;
+
 const NO_MATCHES = (
   <EmptyState
     icon="magnify"
@@ -58,6 +62,7 @@ export function RecordList<Name extends CollectionName>({
   const records: readonly RecordOf<Name>[] = useRecords(vehicleId, collection);
   const isReadOnly = useIsReadOnly(vehicleId);
   const removeRecord = useRecordRemoval(collection, noun);
+  const { height: windowHeight } = useWindowDimensions();
   const hasRecords = records.length > 0;
   const emptyActions = preferredAction
     ? { action: preferredAction, secondaryAction: addAction }
@@ -79,7 +84,9 @@ export function RecordList<Name extends CollectionName>({
           hasRecords ? (
             NO_MATCHES
           ) : (
-            <EmptyState {...emptyText} {...(isReadOnly ? {} : emptyActions)} />
+            <View style={{ minHeight: windowHeight * EMPTY_STATE_HEIGHT_SHARE }}>
+              <EmptyState {...emptyText} {...(isReadOnly ? {} : emptyActions)} />
+            </View>
           )
         }
       />

@@ -33,7 +33,7 @@ export function VehicleOverview({ vehicle }: { vehicle: Vehicle }) {
         style={styles.nameRow}
       >
         <View style={styles.name}>
-          <AppText variant="cardTitle" tone="onFill" numberOfLines={2}>
+          <AppText variant="cardTitle" tone="onFill" numberOfLines={3}>
             {getFullName(vehicle)}
           </AppText>
           <AppText variant="detail" tone="onFill">

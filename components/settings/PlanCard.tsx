@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radius.vehicleCard,
   },
-  text: { flexGrow: 1, flexBasis: 190, gap: 2 },
-  button: { paddingHorizontal: spacing.lg, borderRadius: radius.pill },
+  text: { flexGrow: 100, flexBasis: 190, gap: 2 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.lg, borderRadius: radius.pill },
 });

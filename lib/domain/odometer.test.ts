@@ -96,7 +96,10 @@ describe('findOdometerConflict', () => {
   });
 
   it('names the entry that a lower value conflicts with', () => {
-    expect(findConflict('2026-12-01', 49_000)).toEqual({ kind: 'belowPrevious', entry: entries[0] });
+    expect(findConflict('2026-12-01', 49_000)).toEqual({
+      kind: 'belowPrevious',
+      entry: entries[0],
+    });
   });
 
   it('accepts a lower value from earlier in the same day', () => {

@@ -1,7 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildVehicle } from '../../dev/builders';
-import { canAddVehicle, getRemainingQuota, hasPro, incrementUsage, isVehicleReadOnly } from './plan';
+import {
+  canAddVehicle,
+  getRemainingQuota,
+  hasPro,
+  incrementUsage,
+  isVehicleReadOnly,
+} from './plan';
 import { DEFAULT_DOCUMENTS } from './records/documents';
 
 const NOW_MS = Date.UTC(2026, 11, 1);
@@ -10,7 +16,9 @@ const PRO = { ...FREE, proExpiresAtMs: NOW_MS };
 const vehicles = [buildVehicle({ id: 'older' }), buildVehicle({ id: 'newer' })];
 
 const listReadOnlyIds = (subscription) =>
-  vehicles.map(({ id }) => id).filter((id) => isVehicleReadOnly({ subscription, vehicles }, id, NOW_MS));
+  vehicles
+    .map(({ id }) => id)
+    .filter((id) => isVehicleReadOnly({ subscription, vehicles }, id, NOW_MS));
 
 it('keeps Pro for 7 days past the confirmed expiry', () => {
   expect(hasPro(PRO, NOW_MS + 7 * millisecondsInDay)).toBe(true);

@@ -76,7 +76,9 @@ describe('in kilometers', () => {
     buildState({
       vehicle: buildVehicle({ unit: 'km' }),
       odometerReadings: [buildReading(TODAY, odometer, 'km')],
-      completions: [buildCompletion({ date: '2026-10-01', odometer: buildOdometer(100_000, 'km') })],
+      completions: [
+        buildCompletion({ date: '2026-10-01', odometer: buildOdometer(100_000, 'km') }),
+      ],
     });
 
   it('oil done at 100,000 is due at 108,047', () => {

@@ -37,13 +37,16 @@ const EXPECTED_INTERVALS = {
   },
 };
 
-it.each(Object.entries(EXPECTED_INTERVALS))('generates the %s intervals', (powertrain, expected) => {
-  const intervals = generateScheduleItems(powertrain, buildCompletion).map((item) => [
-    item.code,
-    [item.intervalDistance?.value ?? null, item.intervalMonths],
-  ]);
-  expect(Object.fromEntries(intervals)).toEqual(expected);
-});
+it.each(Object.entries(EXPECTED_INTERVALS))(
+  'generates the %s intervals',
+  (powertrain, expected) => {
+    const intervals = generateScheduleItems(powertrain, buildCompletion).map((item) => [
+      item.code,
+      [item.intervalDistance?.value ?? null, item.intervalMonths],
+    ]);
+    expect(Object.fromEntries(intervals)).toEqual(expected);
+  },
+);
 
 it('gives a plug-in hybrid one tire rotation', () => {
   const items = generateScheduleItems('phev', buildCompletion);
