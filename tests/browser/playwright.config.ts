@@ -28,7 +28,12 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'screens.spec.ts' },
     // A reused page keeps the compiled bundle, which halves the cost of loading a screen.
-    { name: 'accessibility', testMatch: 'screens.spec.ts', use: { reuseContext: true } },
+    {
+      name: 'accessibility',
+      testMatch: 'screens.spec.ts',
+      grep: /@first/,
+      use: { reuseContext: true },
+    },
     {
       name: 'screenshots',
       testMatch: 'screens.spec.ts',
