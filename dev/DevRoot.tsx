@@ -6,8 +6,8 @@ import type { Services } from '@lib/services/Services';
 import { AppRoot } from '../AppRoot';
 import type { FakeServices } from './fakes/services';
 import { DevMenu } from './DevMenu';
+import { loadScenario } from './scenarios/loadScenario';
 import type { ScenarioName } from './scenarios/scenarios';
-import { writeSeed } from './scenarios/seed';
 import type { SwitchStore } from './switches';
 
 interface DevRootProps {
@@ -26,9 +26,10 @@ export function DevRoot({ services, fakes, switchStore, isMenuShown, preparation
     void preparation.then(() => setIsLaunched(true));
   }, [preparation]);
 
-  async function loadScenario(scenario: ScenarioName) {
+  async function relaunchWithScenario(scenario: ScenarioName) {
     setIsLaunched(false);
-    await writeSeed(services, { scenario });
+    fakes.billing.clearPurchase();
+    await loadScenario(services, scenario);
     setIsLaunched(true);
   }
 
@@ -39,7 +40,7 @@ export function DevRoot({ services, fakes, switchStore, isMenuShown, preparation
         <DevMenu
           fakes={fakes}
           switchStore={switchStore}
-          onLoadScenario={(scenario) => void loadScenario(scenario)}
+          onLoadScenario={(scenario) => void relaunchWithScenario(scenario)}
         />
       )}
     </View>

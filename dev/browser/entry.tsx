@@ -1,3 +1,4 @@
+// This import must precede the router's.
 import { requestedScenario, requestedSwitches, saveSwitches } from './launchParameters';
 
 import '@expo/metro-runtime';
@@ -23,6 +24,7 @@ import { createFakeFileSharer } from '../fakes/fileSharer';
 import { createFakeLocationTracker } from '../fakes/locationTracker';
 import { createFakePdfPrinter } from '../fakes/pdfPrinter';
 import { createFakeServices } from '../fakes/services';
+import { loadScenario } from '../scenarios/loadScenario';
 import { writeSeed } from '../scenarios/seed';
 import { createSwitchStore } from '../switches';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -70,7 +72,7 @@ async function preparePreview(): Promise<void> {
     await writeSeed(services, previewSetup.seed);
     await previewSetup.arrange?.(fakes);
   } else if (requestedScenario) {
-    await writeSeed(services, { scenario: requestedScenario });
+    await loadScenario(services, requestedScenario);
   }
 }
 

@@ -27,6 +27,8 @@ export interface FakeBilling extends Billing {
   subscribe(planId?: PlanId): void;
   /** Ends the subscription, as an expiry or a refund does. */
   lapse(): void;
+  /** Returns to a store account that never subscribed, with no change event. */
+  clearPurchase(): void;
 }
 
 function createPurchase(planId: PlanId, expiresAtMs: number): StorePurchase {
@@ -62,6 +64,9 @@ export function createFakeBilling(): FakeBilling {
     subscribe: (planId = 'annual') => replacePurchase(createActivePurchase(planId)),
     // The fake verifier reads the expiry from the identifier, so a lapse is an expired one.
     lapse: () => replacePurchase(createPurchase('monthly', 0)),
+    clearPurchase() {
+      currentPurchase = null;
+    },
 
     async getOffers() {
       await billing.responseDelay;
