@@ -57,6 +57,7 @@ for (const fileName of readdirSync(STATES_DIRECTORY)) {
       await emulatePhone(phones[0]);
       await page.context().clearPermissions();
       await openPreview(page, options);
+      await waitUntilSettled(page);
       await steps?.(page);
       await page.mouse.move(0, 0);
 
