@@ -21,7 +21,11 @@ const findKey = (services, part) =>
   [...services.keyValueStore.values.keys()].find((key) => key.includes(part));
 
 describe('trips', () => {
-  const trips = ['2026-11-01', '2025-06-01', '2024-06-01'].map((date) => buildTrip({ date }));
+  const trips = [
+    buildTrip({ date: '2026-11-01' }),
+    buildTrip({ date: '2025-06-01', startOdometer: 59_990, endOdometer: 60_000 }),
+    buildTrip({ date: '2024-06-01' }),
+  ];
 
   it('of the newest year load at launch', async () => {
     const runtime = await launchSeededRuntime({ records: { trips } });
@@ -45,6 +49,14 @@ describe('trips', () => {
     const odometerReadings = [buildOdometerReading({ date: '2025-05-01' })];
     const runtime = await launchSeededRuntime({ records: { trips, odometerReadings } });
     expect(listTripDates(runtime)).toEqual(['2026-11-01', '2025-06-01']);
+  });
+
+  it('of an older year stay unloaded when none of them has an odometer', async () => {
+    const odometerReadings = [buildOdometerReading({ date: '2024-01-01' })];
+    const runtime = await launchSeededRuntime({
+      records: { trips: [trips[0], trips[2]], odometerReadings },
+    });
+    expect(listTripDates(runtime)).toEqual(['2026-11-01']);
   });
 
   it('of an older year load when the reading that replaced them is deleted', async () => {

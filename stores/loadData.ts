@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
+import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 
 import { addCalendarDays, getYear } from '@lib/domain/calendarDate';
@@ -8,6 +9,7 @@ import { findLatestOdometerDate } from '@lib/domain/odometer';
 import { COLLECTION_NAMES } from '@lib/domain/records/collections';
 import type { Database } from '@lib/storage/Database';
 import { NewerFormatError } from '@lib/storage/revisionKeys';
+import type { PageAddress } from '@lib/storage/valueNames';
 
 import { applyChange } from './applyChange';
 import { type DataState, getRecords, INITIAL_DATA_STATE, isTripYearLoaded } from './dataState';
@@ -20,7 +22,7 @@ export function syncStorageStatus(database: Database, state: DataState): DataSta
     ...state,
     unreadableNames: database.listUnreadableNames(),
     unloadedTripYearsByVehicleId: mapValues(pagesByVehicleId, (pages) =>
-      uniq(pages.map((page) => getYear(page.monthKey))),
+      uniq(pages.map((page) => page.year)),
     ),
   };
 }
@@ -31,28 +33,32 @@ async function addTrips(
   isSelected: (vehicleId: string, year: number) => boolean,
 ): Promise<DataState> {
   const trips = await database.loadRecords('trips', (page) =>
-    isSelected(page.vehicleId, getYear(page.monthKey)),
+    isSelected(page.vehicleId, page.year),
   );
   return syncStorageStatus(database, applyChange(state, { savedRecords: { trips } }));
 }
 
-/** Returns the newest unloaded year if the vehicle's recent trips or odometer may be in it. */
-function findRequiredTripYear(state: DataState, vehicleId: string): number | null {
-  const unloadedYears = state.unloadedTripYearsByVehicleId[vehicleId];
-  if (!unloadedYears) return null;
-  const year = Math.max(...unloadedYears);
-
+/** Returns the newest unloaded year that holds the vehicle's latest trips or a recent odometer. */
+function findRequiredTripYear(database: Database, state: DataState, vehicleId: string) {
   const records = getRecords(state, vehicleId);
-  const newestTrip = records.trips[0];
   const odometerDate = findLatestOdometerDate(records);
-  if (!newestTrip || !odometerDate || year >= getYear(newestTrip.date)) return year;
-  return year >= getYear(addCalendarDays(odometerDate, -FORECAST_WINDOW_DAYS)) ? year : null;
+  const firstTripYear = records.trips[0] ? getYear(records.trips[0].date) : 0;
+  const firstOdometerYear = odometerDate
+    ? getYear(addCalendarDays(odometerDate, -FORECAST_WINDOW_DAYS))
+    : 0;
+
+  const isRequired = ({ year, mayHoldOdometer }: PageAddress) =>
+    year >= firstTripYear || (mayHoldOdometer && year >= firstOdometerYear);
+  const pages = database
+    .listUnloadedPages()
+    .filter((page) => page.vehicleId === vehicleId && isRequired(page));
+  return max(pages.map(({ year }) => year)) ?? null;
 }
 
 /** Loads years of trips until neither the odometer nor the forecast can depend on an unloaded one. */
 export async function addRequiredTrips(database: Database, state: DataState): Promise<DataState> {
   const yearsByVehicleId = new Map(
-    state.vehicles.map(({ id }) => [id, findRequiredTripYear(state, id)]),
+    state.vehicles.map(({ id }) => [id, findRequiredTripYear(database, state, id)]),
   );
   if ([...yearsByVehicleId.values()].every((year) => year === null)) return state;
   const isRequired = (vehicleId: string, year: number) => yearsByVehicleId.get(vehicleId) === year;

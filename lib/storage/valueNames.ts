@@ -2,7 +2,8 @@
 //   documents/<document>/<index>
 //   vehicles/<vehicleId>
 //   records/<vehicleId>/<collection>/<YYYY-MM>/<index>
-import { getMonthKey } from '@lib/domain/calendarDate';
+//   records/<vehicleId>/trips/<YYYY-MM>/no-odometer/<index>
+import { getMonthKey, getYear } from '@lib/domain/calendarDate';
 import { COLLECTION_NAMES, type CollectionName } from '@lib/domain/records/collections';
 import type { DocumentName } from '@lib/domain/records/documents';
 import type { BaseRecord } from '@lib/domain/records/fields';
@@ -12,7 +13,12 @@ export interface PageAddress {
   vehicleId: string;
   collection: CollectionName;
   monthKey: string;
+  year: number;
+  mayHoldOdometer: boolean;
 }
+
+/** Trips without an odometer are kept apart, so that the search for one can skip them unread. */
+const NO_ODOMETER_SEGMENT = 'no-odometer';
 
 export function getDocumentValueName(document: DocumentName, index: number): string {
   return `documents/${document}/${index}`;
@@ -33,7 +39,9 @@ export function getVehicleValueName(vehicleId: string): string {
 
 /** A partition is the pages of one vehicle, collection and month. */
 export function getPartitionName(collection: CollectionName, record: BaseRecord): string {
-  return `records/${record.vehicleId}/${collection}/${getMonthKey(record.date)}`;
+  const name = `records/${record.vehicleId}/${collection}/${getMonthKey(record.date)}`;
+  const lacksOdometer = 'endOdometer' in record && record.endOdometer === null;
+  return lacksOdometer ? `${name}/${NO_ODOMETER_SEGMENT}` : name;
 }
 
 export function isVehicleValueName(name: string): boolean {
@@ -47,8 +55,15 @@ export function getOwnerVehicleId(name: string): string | null {
 }
 
 export function parsePageName(name: string): PageAddress | null {
-  const [kind, vehicleId, collectionText, monthKey] = name.split('/');
+  const [kind, vehicleId, collectionText, monthKey, segment] = name.split('/');
   const collection = COLLECTION_NAMES.find((candidate) => candidate === collectionText);
   if (kind !== 'records' || !vehicleId || !collection || !monthKey) return null;
-  return { name, vehicleId, collection, monthKey };
+  return {
+    name,
+    vehicleId,
+    collection,
+    monthKey,
+    year: getYear(monthKey),
+    mayHoldOdometer: segment !== NO_ODOMETER_SEGMENT,
+  };
 }
