@@ -55,5 +55,6 @@ export function listReferencedPhotoIds(state: DataState): string[] {
 
 /** Unreadable settings must not make a phone with records look like a new one. */
 export function needsOnboarding(state: DataState): boolean {
-  return !state.settings.hasAcceptedDisclaimer && state.unreadableNames.length === 0;
+  const hasData = state.vehicles.length > 0 || state.unreadableNames.length > 0;
+  return !state.settings.hasAcceptedDisclaimer && !hasData;
 }
