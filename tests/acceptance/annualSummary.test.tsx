@@ -60,7 +60,7 @@ async function chooseYear(year) {
   await press(String(year));
 }
 
-it('spec check 11: shows the 2024 summary again after reopening, with no network call', async () => {
+it('shows the 2024 summary again after reopening, with no network call', async () => {
   const app = await openSummary();
   await chooseYear(2024);
   await press('Generate');

@@ -53,7 +53,7 @@ function listCivicEntries({ keyValueStore }) {
   );
 }
 
-test('spec check 12: the trips, diagnoses and records of a deleted vehicle leave all lists', async () => {
+test('the trips, diagnoses and records of a deleted vehicle leave all lists', async () => {
   await renderHousehold();
 
   await deleteCivic();
