@@ -20,7 +20,8 @@ export interface PortableData {
 /** Loads the data, then finishes any deletion of photos that was interrupted. */
 export async function launchApp(runtime: AppRuntime): Promise<void> {
   await loadData(runtime);
-  await removeOrphanedPhotos(runtime);
+  // The system resets a damaged store. Restoring an export can then still reclaim the photos.
+  if (!runtime.database.isEmpty()) await removeOrphanedPhotos(runtime);
 }
 
 /** The photos that `data` references must be stored first. Consent, usage and Pro stay as they are. */

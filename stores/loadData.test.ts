@@ -112,3 +112,10 @@ it('deletes a photo that an interrupted change left behind', async () => {
   await launchRuntime(services);
   expect(await services.mediaStore.listIds()).toEqual([]);
 });
+
+it('keeps the photos when the system has reset the storage', async () => {
+  const services = await createSeededServices({ records: { diagnoses: [buildDiagnosis()] } });
+  services.keyValueStore.values.clear();
+  await launchRuntime(services);
+  expect(await services.mediaStore.listIds()).toHaveLength(1);
+});

@@ -54,6 +54,10 @@ export class Database {
     this.unloadedPages = this.store.listNames().flatMap((name) => parsePageName(name) ?? []);
   }
 
+  isEmpty(): boolean {
+    return this.store.listNames().length === 0;
+  }
+
   listUnloadedPages(): readonly PageAddress[] {
     return this.unloadedPages;
   }
