@@ -44,7 +44,8 @@ function createAppProject(displayName, platform, testMatch) {
 const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/*.test.tsx'];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a worker's first screen test compiles the whole app.
+  testTimeout: 180_000,
   // The default leaves one core idle, which on two cores doubles the time.
   maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
