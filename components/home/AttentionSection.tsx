@@ -6,6 +6,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import type { Vehicle } from '@lib/domain/records/vehicle';
+import { needsAttention } from '@lib/domain/schedule';
 import { formatCount } from '@lib/format/formatNumber';
 
 const UPCOMING_ROW_COUNT = 2;
@@ -15,7 +16,7 @@ const openSchedule = () => router.push('/schedule');
 /** Shows what is due or overdue. When nothing is, it shows what comes next. */
 export function AttentionSection({ vehicle }: { vehicle: Vehicle }) {
   const input = useVehicleStatus(vehicle);
-  const dueStates = input.schedule.filter(({ status }) => status === 'due' || status === 'overdue');
+  const dueStates = input.schedule.filter(needsAttention);
   const unknownCount = input.schedule.filter((state) => state.hasNoRecord).length;
   const isAnythingDue = dueStates.length > 0;
   const states = isAnythingDue ? dueStates : input.schedule.slice(0, UPCOMING_ROW_COUNT);

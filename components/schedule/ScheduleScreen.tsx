@@ -12,6 +12,7 @@ import { POWERTRAIN_LABELS } from '@constants/powertrains';
 import { useIsReadOnly } from '@hooks/usePlan';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
 import type { Vehicle } from '@lib/domain/records/vehicle';
+import { needsAttention } from '@lib/domain/schedule';
 import { describeInterval } from '@lib/format/scheduleText';
 
 import { getItemIcon } from './scheduleAppearance';
@@ -22,13 +23,15 @@ const ADD_ACTION = { label: 'Add', onPress: () => router.push('/schedule/add') }
 export function ScheduleScreen({ vehicle }: { vehicle: Vehicle }) {
   const status = useVehicleStatus(vehicle);
   const isReadOnly = useIsReadOnly(vehicle.id);
-  const [laterStates, urgentStates] = partition(status.schedule, (state) => state.status === 'ok');
+  const [urgentStates, otherStates] = partition(status.schedule, needsAttention);
+  const [laterStates, upcomingStates] = partition(otherStates, (state) => state.status === 'ok');
   const disabledItems = status.records.scheduleItems.filter((item) => !item.isEnabled);
 
   return (
     <StackScreen title="Schedule" headerAction={isReadOnly ? undefined : ADD_ACTION}>
       <ReadOnlyNotice vehicleId={vehicle.id} />
       <ScheduleSection title="Needs attention" states={urgentStates} input={status} />
+      <ScheduleSection title="Coming up" states={upcomingStates} input={status} />
       <ScheduleSection title="Later" states={laterStates} input={status} />
       <ReminderOffer />
       {disabledItems.length > 0 && (

@@ -165,3 +165,7 @@ export function deriveSchedule(input: ScheduleInput): ScheduleState[] {
   const items = sortBy(enabledItems, [estimateIntervalMonths, 'title']);
   return sortByUrgency(items.map((item) => deriveScheduleState(item, input)));
 }
+
+export function needsAttention({ status }: ScheduleState): boolean {
+  return status === 'due' || status === 'overdue';
+}
