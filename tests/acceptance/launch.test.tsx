@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildServiceRecord } from '../../dev/builders';
-import { press } from '../support/interactions';
+import { navigateTo, press } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const records = { serviceRecords: [buildServiceRecord()] };
@@ -64,4 +64,17 @@ it('shows the not-found screen for an unknown link', async () => {
 it('says so when a link leads to a deleted record', async () => {
   await renderApp({ records, url: '/schedule/deleted' });
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+});
+
+it('replaces a screen that throws with a way to try again', async () => {
+  const { services } = await renderApp({ records });
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+  Object.defineProperty(services.billing, 'storeName', {
+    get() {
+      throw new Error('Simulated render failure');
+    },
+  });
+  await navigateTo('/settings/terms');
+  errorLog.mockRestore();
+  expect(screen.getByText(/Everything you saved is still on your phone/)).toBeOnTheScreen();
 });

@@ -66,8 +66,24 @@ const STEPS_BY_NAME: Record<string, (page: Page) => Promise<unknown>> = {
   },
 };
 
-export const screens: ScreenState[] = Object.entries(STEPS_BY_NAME).map(([name, steps]) => ({
+const INTERRUPTED_REVIEW: ScreenState = {
   ...proDriver,
-  name,
-  steps,
-}));
+  name: 'review-interrupted',
+  arrange: ({ keyValueStore }) => {
+    const endedAtMs = Date.now() - 3_600_000;
+    const openTrip = {
+      tripId: 'interrupted',
+      vehicleId: 'vehicle-1',
+      date: '2026-12-18',
+      startedAtMs: endedAtMs - 900_000,
+      measurement: { distanceMeters: 12_000, bridgedMeters: 0, endedAtMs, wasInterrupted: true },
+    };
+    keyValueStore.values.set('tracking/open-trip', JSON.stringify(openTrip));
+  },
+  steps: (page) => press(page, 'Review your drive'),
+};
+
+export const screens: ScreenState[] = [
+  ...Object.entries(STEPS_BY_NAME).map(([name, steps]) => ({ ...proDriver, name, steps })),
+  INTERRUPTED_REVIEW,
+];
