@@ -4,12 +4,8 @@ import { listPhotoIds } from '@lib/domain/records/collections';
 import { ignoreProgress } from '@lib/progress';
 
 import { createFakeServices } from '../dev/fakes/services';
-import {
-  launchRuntime,
-  normalizeData,
-  readPortableState,
-  restoreBytes,
-} from '../tests/support/backupRuntime';
+import { normalizeData, readPortableState, restoreBytes } from '../tests/support/backupRuntime';
+import { launchRuntime } from '../tests/support/launchRuntime';
 import { portableDataArbitrary } from '../tests/support/portableDataArbitrary';
 import { shareBackup, shareExport } from './backupActions';
 import { deleteAllData, replaceAllData } from './dataActions';

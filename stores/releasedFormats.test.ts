@@ -9,12 +9,8 @@ import { COLLECTION_NAMES } from '@lib/domain/records/collections';
 
 import { createFakeKeyValueStore } from '../dev/fakes/keyValueStore';
 import { createFakeServices } from '../dev/fakes/services';
-import {
-  launchRuntime,
-  normalizeData,
-  readPortableState,
-  restoreBytes,
-} from '../tests/support/backupRuntime';
+import { normalizeData, readPortableState, restoreBytes } from '../tests/support/backupRuntime';
+import { launchRuntime } from '../tests/support/launchRuntime';
 
 function readFixture(name: string) {
   return readFileSync(path.join(__dirname, '../tests/fixtures/v1', name));

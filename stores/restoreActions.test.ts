@@ -2,7 +2,8 @@ import { buildDiagnosis, buildServiceRecord } from '../dev/builders';
 import { createFakeServices } from '../dev/fakes/services';
 import { writeSeed } from '../dev/scenarios/seed';
 import { buildExportData, createJsonBytes, createZipBytes } from '../tests/support/backupFiles';
-import { launchRuntime, restoreBytes } from '../tests/support/backupRuntime';
+import { restoreBytes } from '../tests/support/backupRuntime';
+import { launchRuntime } from '../tests/support/launchRuntime';
 
 const DATA = buildExportData({
   diagnoses: ['shared', 'new'].map((photoId) => buildDiagnosis({ photoId })),

@@ -4,18 +4,13 @@ import mapValues from 'lodash/mapValues';
 import { portableSettingsSchema } from '@lib/domain/records/documents';
 import { ignoreProgress } from '@lib/progress';
 import { readExportData } from '@stores/backupActions';
-import { launchApp, type PortableData } from '@stores/dataActions';
+import type { PortableData } from '@stores/dataActions';
 import { previewRestore, restoreBackup } from '@stores/restoreActions';
-import { type AppRuntime, createRuntime } from '@stores/runtime';
+import type { AppRuntime } from '@stores/runtime';
 
 import { openMemoryFile } from '../../dev/fakes/filePicker';
 import type { FakeServices } from '../../dev/fakes/services';
-
-export async function launchRuntime(services: FakeServices) {
-  const runtime = createRuntime(services);
-  await launchApp(runtime);
-  return runtime;
-}
+import { launchRuntime } from './launchRuntime';
 
 export async function restoreBytes(
   runtime: AppRuntime,
