@@ -1,4 +1,5 @@
 import type { AnnualSummaryRequest } from '@contracts/annualSummary';
+import type { AiFailure } from '@lib/domain/aiFailure';
 import { canGenerateSummary, findSummary } from '@lib/domain/annualSummary/summaryYears';
 import {
   isYearEmpty,
@@ -17,12 +18,7 @@ import { getRecords } from './dataState';
 import { createBaseRecord } from './recordActions';
 import type { AppRuntime } from './runtime';
 import { reverifySubscription } from './subscriptionCheck';
-import {
-  serializeSummaryKey,
-  type SummaryFailure,
-  type SummaryKey,
-  type SummaryRequest,
-} from './summaryStore';
+import { serializeSummaryKey, type SummaryKey, type SummaryRequest } from './summaryStore';
 
 function getRequest({ summaryStore }: AppRuntime, key: SummaryKey) {
   return summaryStore.getState()[serializeSummaryKey(key)];
@@ -64,7 +60,7 @@ async function requestAndSaveSummary(
   vehicle: Vehicle,
   figures: YearFigures,
   options: CallOptions,
-): Promise<SummaryFailure | null> {
+): Promise<AiFailure | null> {
   const { year } = figures;
   const totals = toAnnualTotals(figures);
   const body = { consent: true, year, vehicle: describeVehicle(vehicle), ...totals } as const;

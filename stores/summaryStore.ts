@@ -3,11 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { AiFailure } from '@lib/domain/aiFailure';
 import type { CallStep } from '@lib/services/functionCall';
 
-export type SummaryFailure = AiFailure | 'notSaved';
-
 export type SummaryRequest =
   | { status: 'running'; step: CallStep; cancel: () => void }
-  | { status: 'failed'; failure: SummaryFailure };
+  | { status: 'failed'; failure: AiFailure };
 
 export interface SummaryKey {
   vehicleId: string;

@@ -6,6 +6,7 @@ import { ConsentPrompt } from '@components/ai/ConsentPrompt';
 import { Notice } from '@components/ui/Notice';
 import { useRuntime } from '@context/RuntimeContext';
 import { useHasAiConsent } from '@hooks/usePlan';
+import type { AiFailure } from '@lib/domain/aiFailure';
 import {
   isYearEmpty,
   toAnnualTotals,
@@ -14,7 +15,6 @@ import {
 import type { AnnualSummary } from '@lib/domain/records/aiResults';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import { generateSummary } from '@stores/summaryActions';
-import type { SummaryFailure } from '@stores/summaryStore';
 
 import { NarrativeCard } from './NarrativeCard';
 import { NarrativeOffer } from './NarrativeOffer';
@@ -26,7 +26,7 @@ interface NarrativeSectionProps {
   summary: AnnualSummary | undefined;
 }
 
-function FailureNotice({ failure }: { failure: SummaryFailure }) {
+function FailureNotice({ failure }: { failure: AiFailure }) {
   if (failure !== 'notSaved') return <AiFailureNotice failure={failure} />;
   return (
     <Notice
