@@ -7,11 +7,10 @@ import { StackScreen } from '@components/ui/screen/StackScreen';
 import { ReadOnlyNotice } from '@components/vehicles/ReadOnlyNotice';
 import { useIsReadOnly } from '@hooks/usePlan';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { OdometerReading } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
 import { formatMonthAndDay } from '@lib/format/formatDate';
-import { formatDistance } from '@lib/format/formatNumber';
+import { formatStoredDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
 
 import { CurrentOdometerCard } from './CurrentOdometerCard';
@@ -30,7 +29,7 @@ export function OdometerReadingsScreen({ vehicle }: { vehicle: Vehicle }) {
       <ListRow
         icon="counter"
         tone={isSuperseded ? 'neutral' : 'accent'}
-        title={formatDistance(convertToWholeUnits(reading.odometer, vehicle.unit), vehicle.unit)}
+        title={formatStoredDistance(reading.odometer, vehicle.unit)}
         detail={joinDetails(
           formatMonthAndDay(reading.date),
           reading.odometer.correctedAt && 'Correction',

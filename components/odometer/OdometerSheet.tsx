@@ -6,10 +6,9 @@ import { FormSheet } from '@components/ui/form/FormSheet';
 import { FormTextField } from '@components/ui/form/FormTextField';
 import { useRuntime } from '@context/RuntimeContext';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { OdometerReading } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { formatNumber } from '@lib/format/formatNumber';
+import { formatDistanceInput } from '@lib/format/formatNumber';
 import { describeOdometerEntry } from '@lib/format/odometerText';
 import { createDateField, odometerField, requireField } from '@lib/forms/fieldSchemas';
 import { createBaseRecord, saveRecord } from '@stores/recordActions';
@@ -45,7 +44,7 @@ export function OdometerSheet({ vehicle, reading, onClose }: OdometerSheetProps)
       onClose={onClose}
       initialValues={{
         date: reading?.date ?? today,
-        value: reading ? formatNumber(convertToWholeUnits(reading.odometer, vehicle.unit)) : '',
+        value: formatDistanceInput(reading?.odometer, vehicle.unit),
       }}
       schema={z.object({
         value: requireField(odometerField, 'Enter the odometer.'),

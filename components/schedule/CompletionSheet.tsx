@@ -9,11 +9,10 @@ import { useOverlays } from '@components/ui/overlay/OverlayContext';
 import { RowGroup } from '@components/ui/RowGroup';
 import { useRuntime } from '@context/RuntimeContext';
 import { useVehicleStatus } from '@hooks/useVehicleStatus';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import { getCurrentOdometer } from '@lib/domain/odometer';
 import type { Completion, ScheduleItem } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
-import { formatWholeNumberInput } from '@lib/format/formatNumber';
+import { formatDistanceInput, formatWholeNumberInput } from '@lib/format/formatNumber';
 import { allowBlank, createDateField, odometerField } from '@lib/forms/fieldSchemas';
 import { createBaseRecord, saveRecord } from '@stores/recordActions';
 
@@ -52,8 +51,10 @@ export function CompletionSheet({
 
   function getInitialValues(): CompletionValues {
     if (completion) {
-      const value = completion.odometer && convertToWholeUnits(completion.odometer, vehicle.unit);
-      return { date: completion.date, odometer: formatWholeNumberInput(value) };
+      return {
+        date: completion.date,
+        odometer: formatDistanceInput(completion.odometer, vehicle.unit),
+      };
     }
     if (isInThePast) return { date: '', odometer: '' };
     return { date: today, odometer: formatWholeNumberInput(getCurrentOdometer(odometerEntries)) };

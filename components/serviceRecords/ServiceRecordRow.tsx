@@ -3,11 +3,10 @@ import { router } from 'expo-router';
 import { ListRow } from '@components/ui/ListRow';
 import { SERVICE_CATEGORY_ICONS } from '@constants/serviceCategories';
 import type { DistanceUnit } from '@contracts/common';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { ServiceRecord } from '@lib/domain/records/maintenance';
 import { getMainCategory, getServiceTitle, type ScheduleTitles } from '@lib/domain/serviceRecord';
 import { formatMonthAndDay } from '@lib/format/formatDate';
-import { formatCents, formatDistance } from '@lib/format/formatNumber';
+import { formatCents, formatStoredDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
 
 interface ServiceRecordRowProps {
@@ -24,7 +23,7 @@ export function ServiceRecordRow({ record, scheduleTitles, unit }: ServiceRecord
       title={getServiceTitle(record, scheduleTitles)}
       detail={joinDetails(formatMonthAndDay(date), shop)}
       amount={totalCents === null ? undefined : formatCents(totalCents)}
-      subAmount={odometer ? formatDistance(convertToWholeUnits(odometer, unit), unit) : undefined}
+      subAmount={odometer ? formatStoredDistance(odometer, unit) : undefined}
       onPress={() => router.push(`/service-records/${id}`)}
     />
   );

@@ -9,11 +9,10 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { radius, spacing } from '@constants/theme';
 import type { DistanceUnit } from '@contracts/common';
 import { useScheduleTitles } from '@hooks/useScheduleTitles';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { ServiceRecord } from '@lib/domain/records/maintenance';
 import { listCompletedTitles } from '@lib/domain/serviceRecord';
 import { formatFullDate } from '@lib/format/formatDate';
-import { formatCents, formatDistance } from '@lib/format/formatNumber';
+import { formatCents, formatStoredDistance } from '@lib/format/formatNumber';
 import { joinDetails } from '@lib/format/joinDetails';
 
 import { LineItemList } from './LineItemList';
@@ -26,7 +25,7 @@ interface ServiceRecordScreenProps {
 export function ServiceRecordScreen({ record, unit }: ServiceRecordScreenProps) {
   const { id, shop, date, odometer, lineItems, totalCents, photoId, source } = record;
   const completedTitles = listCompletedTitles(record, useScheduleTitles(record.vehicleId));
-  const odometerText = odometer && formatDistance(convertToWholeUnits(odometer, unit), unit);
+  const odometerText = odometer && formatStoredDistance(odometer, unit);
 
   return (
     <RecordDetailScreen

@@ -1,10 +1,9 @@
 import type { DistanceUnit } from '@contracts/common';
 import type { CalendarDate } from '@lib/domain/calendarDate';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { Diagnosis } from '@lib/domain/records/aiResults';
 
 import { formatDate } from './formatDate';
-import { formatDistance } from './formatNumber';
+import { formatStoredDistance } from './formatNumber';
 import { joinDetails } from './joinDetails';
 
 /** "Dec 18 · 88,640 mi". */
@@ -13,8 +12,5 @@ export function formatDiagnosisDetails(
   unit: DistanceUnit,
   today: CalendarDate,
 ): string {
-  return joinDetails(
-    formatDate(date, today),
-    formatDistance(convertToWholeUnits(odometerAtTime, unit), unit),
-  );
+  return joinDetails(formatDate(date, today), formatStoredDistance(odometerAtTime, unit));
 }

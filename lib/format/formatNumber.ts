@@ -1,4 +1,5 @@
 import type { DistanceUnit } from '@contracts/common';
+import { convertToWholeUnits, type Distance } from '@lib/domain/distance';
 
 // Constructing a NumberFormat is slow on Hermes, so each one is built once.
 const NUMBER_FORMATS = {
@@ -28,6 +29,11 @@ export function formatDistance(value: number, unit: DistanceUnit, precision?: Pr
   return `${formatNumber(value, precision)} ${unit}`;
 }
 
+/** An odometer or an interval, in whole units of `unit`. */
+export function formatStoredDistance(distance: Distance, unit: DistanceUnit): string {
+  return formatDistance(convertToWholeUnits(distance, unit), unit);
+}
+
 /** "1 trip" or "3,600 trips". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
@@ -41,4 +47,9 @@ export function formatAmountInput(cents: number | null): string {
 /** The initial text of a whole-number field, such as an odometer. */
 export function formatWholeNumberInput(value: number | null): string {
   return value === null ? '' : formatNumber(value);
+}
+
+/** The initial text of an odometer or interval field, in whole units of `unit`. */
+export function formatDistanceInput(distance: Distance | null | undefined, unit: DistanceUnit) {
+  return distance ? formatNumber(convertToWholeUnits(distance, unit)) : '';
 }

@@ -1,6 +1,5 @@
 import type { DistanceUnit } from '@contracts/common';
 import type { CalendarDate } from '@lib/domain/calendarDate';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import { forecastDueDate } from '@lib/domain/forecast';
 import type {
   DistanceLimit,
@@ -13,7 +12,7 @@ import type { Interval } from '@lib/domain/scheduleItems';
 
 import { formatDate, formatDayCount } from './formatDate';
 import { formatForecast } from './formatForecast';
-import { formatCount, formatDistance } from './formatNumber';
+import { formatCount, formatDistance, formatStoredDistance } from './formatNumber';
 import { joinDetails } from './joinDetails';
 
 /** "Every 5,000 mi or 6 months". */
@@ -21,8 +20,7 @@ export function describeInterval(
   { intervalDistance, intervalMonths }: Interval,
   unit: DistanceUnit,
 ) {
-  const distance =
-    intervalDistance && formatDistance(convertToWholeUnits(intervalDistance, unit), unit);
+  const distance = intervalDistance && formatStoredDistance(intervalDistance, unit);
   const time =
     intervalMonths === 1 && !distance
       ? 'month'

@@ -1,7 +1,5 @@
 import { POWERTRAIN_LABELS } from '@constants/powertrains';
-import type { DistanceUnit } from '@contracts/common';
 import type { CalendarDate } from '@lib/domain/calendarDate';
-import { convertToWholeUnits, type Distance } from '@lib/domain/distance';
 import type { RecordSet } from '@lib/domain/records/collections';
 import type { ServiceRecord } from '@lib/domain/records/maintenance';
 import type { Vehicle } from '@lib/domain/records/vehicle';
@@ -10,7 +8,7 @@ import { sumKnownCents } from '@lib/domain/spending';
 import { getFullName } from '@lib/domain/vehicle';
 
 import { formatFullDate } from './formatDate';
-import { formatCents, formatDistance, formatNumber } from './formatNumber';
+import { formatCents, formatDistance, formatNumber, formatStoredDistance } from './formatNumber';
 import { joinDetails } from './joinDetails';
 import { html, type Html, renderFigures, renderReport } from './reportHtml';
 
@@ -27,10 +25,6 @@ export interface ServiceReport {
   today: CalendarDate;
   includesCosts: boolean;
   receipts: ReportReceipt[];
-}
-
-function formatOdometer(odometer: Distance | null, unit: DistanceUnit): string | null {
-  return odometer && formatDistance(convertToWholeUnits(odometer, unit), unit);
 }
 
 export function listServiceFigures({
@@ -73,7 +67,9 @@ function renderService(record: ServiceRecord, report: ServiceReport, titles: Sch
 
   return html`<tr>
     <td class="nowrap"><strong>${formatFullDate(record.date)}</strong></td>
-    <td class="nowrap">${formatOdometer(record.odometer, report.vehicle.unit)}</td>
+    <td class="nowrap">
+      ${record.odometer && formatStoredDistance(record.odometer, report.vehicle.unit)}
+    </td>
     <td>
       <strong class="split">
         <span>${record.shop ?? 'Shop not recorded'}</span>${renderCost(record.totalCents)}
@@ -107,7 +103,7 @@ function renderCompletions({ records, vehicle }: ServiceReport, titles: Schedule
     if (title === undefined) return [];
     return html`<tr>
       <td class="nowrap">${formatFullDate(date)}</td>
-      <td class="nowrap">${formatOdometer(odometer, vehicle.unit)}</td>
+      <td class="nowrap">${odometer && formatStoredDistance(odometer, vehicle.unit)}</td>
       <td>${title}</td>
     </tr>`;
   });

@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { MAX_INTERVAL_MONTHS } from '@constants/limits';
 import { type DistanceUnit, MAX_ODOMETER } from '@contracts/common';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import type { Interval } from '@lib/domain/scheduleItems';
-import { formatWholeNumberInput } from '@lib/format/formatNumber';
+import { formatDistanceInput, formatWholeNumberInput } from '@lib/format/formatNumber';
 
 import { allowBlank, createTextField, createWholeNumberField, requireField } from './fieldSchemas';
 
@@ -20,9 +19,8 @@ export const scheduleItemFormSchema = z
   });
 
 export function formatIntervalFields(interval: Interval | undefined, unit: DistanceUnit) {
-  const distance = interval?.intervalDistance;
   return {
-    distance: formatWholeNumberInput(distance ? convertToWholeUnits(distance, unit) : null),
+    distance: formatDistanceInput(interval?.intervalDistance, unit),
     months: formatWholeNumberInput(interval?.intervalMonths ?? null),
   };
 }

@@ -2,11 +2,13 @@
 import type { DistanceUnit } from '@contracts/common';
 import type { ExtractReceiptResponse, LineItem } from '@contracts/extractReceipt';
 import type { CalendarDate } from '@lib/domain/calendarDate';
-import { convertToWholeUnits } from '@lib/domain/distance';
 import { suggestScheduleCodes } from '@lib/domain/lineItemSuggestions';
-import type { Odometer } from '@lib/domain/records/fields';
 import type { Completion, ScheduleItem, ServiceRecord } from '@lib/domain/records/maintenance';
-import { formatAmountInput, formatWholeNumberInput } from '@lib/format/formatNumber';
+import {
+  formatAmountInput,
+  formatDistanceInput,
+  formatWholeNumberInput,
+} from '@lib/format/formatNumber';
 
 import { createDateField } from './fieldSchemas';
 import type { LineItemValues, ServiceFormValues } from './serviceForm';
@@ -19,10 +21,6 @@ export function toLineItemValues(lineItem: LineItem): LineItemValues {
 
 function toLineItemRows(lineItems: readonly LineItem[]): LineItemValues[] {
   return lineItems.length > 0 ? lineItems.map(toLineItemValues) : [EMPTY_LINE_ITEM];
-}
-
-function formatOdometerInput(odometer: Odometer | null, unit: DistanceUnit): string {
-  return formatWholeNumberInput(odometer && convertToWholeUnits(odometer, unit));
 }
 
 export function createEmptyServiceValues(date: CalendarDate): ServiceFormValues {
@@ -48,7 +46,7 @@ export function toServiceFormValues(
   return {
     shop: record.shop ?? '',
     date: record.date,
-    odometer: formatOdometerInput(record.odometer, unit),
+    odometer: formatDistanceInput(record.odometer, unit),
     lineItems: toLineItemRows(record.lineItems),
     totalCents: formatAmountInput(record.totalCents),
     photo: record.photoId === null ? null : { id: record.photoId },
@@ -66,7 +64,7 @@ export function createCompletionValues(
   const title = scheduleItems.find(({ code }) => code === completion.code)?.title ?? '';
   return {
     ...createEmptyServiceValues(completion.date),
-    odometer: formatOdometerInput(completion.odometer, unit),
+    odometer: formatDistanceInput(completion.odometer, unit),
     lineItems: [{ ...EMPTY_LINE_ITEM, description: title }],
     scheduleChoices: { [completion.code]: true },
   };
